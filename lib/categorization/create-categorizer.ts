@@ -1,0 +1,43 @@
+import { memoize } from "@/lib/collections";
+import type { Merchant } from "@/lib/merchant/normalize-merchant";
+import { learnCategories, type ManualAssignment } from "./learn-categories";
+import { type CategoryRulePattern, createRuleMatcher } from "./match-rule";
+import type { CategoryKey, CategorySource } from "./system-categories";
+
+export type CategorySuggestion = {
+  categoryId: string;
+  categorySource: CategorySource;
+  ruleId: string | null;
+};
+
+type CategorizerOptions = {
+  rules: CategoryRulePattern[];
+  manualAssignments: ManualAssignment[];
+  /** The system categories that still exist. It must contain `uncategorised`. */
+  categoryIdsByKey: ReadonlyMap<CategoryKey, string>;
+  accountCurrency: string;
+};
+
+/** Returns a function that suggests a category: user rule, learned, keyword, Uncategorised. */
+export function createCategorizer({
+  rules,
+  manualAssignments,
+  categoryIdsByKey,
+}: CategorizerOptions): (merchant: Merchant, amountMinor: number) => CategorySuggestion {
+  const uncategorisedId = categoryIdsByKey.get("uncategorised");
+  if (uncategorisedId === undefined) {
+    throw new Error('categoryIdsByKey has no entry for "uncategorised"');
+  }
+  const matchRule = memoize(createRuleMatcher(rules));
+  const learnedCategoryIds = learnCategories(manualAssignments);
+
+  return ({ normalizedMerchant }) => {
+    const rule = matchRule(normalizedMerchant);
+    if (rule) return { categoryId: rule.categoryId, categorySource: "rule", ruleId: rule.id };
+
+    const learnedId = learnedCategoryIds.get(normalizedMerchant);
+    if (learnedId) return { categoryId: learnedId, categorySource: "learned", ruleId: null };
+
+    return { categoryId: uncategorisedId, categorySource: "default", ruleId: null };
+  };
+}
