@@ -1,0 +1,45 @@
+import {
+  addDaysToDate,
+  addMonthsToDate,
+  countDaysBetween,
+  type IsoDate,
+} from "@/lib/dates/iso-date";
+
+export const CADENCES = ["weekly", "monthly", "quarterly", "yearly"] as const;
+
+export type Cadence = (typeof CADENCES)[number];
+
+type Period = { minimumDays: number; maximumDays: number; countPerYear: number };
+
+const PERIODS: Record<Cadence, Period> = {
+  weekly: { minimumDays: 6, maximumDays: 8, countPerYear: 52 },
+  monthly: { minimumDays: 27, maximumDays: 33, countPerYear: 12 },
+  quarterly: { minimumDays: 85, maximumDays: 95, countPerYear: 4 },
+  yearly: { minimumDays: 355, maximumDays: 375, countPerYear: 1 },
+};
+
+const DAYS_PER_YEAR = 365.25;
+const LAPSE_PERIOD_COUNT = 1.5;
+
+export function getPeriodDays(cadence: Cadence): number {
+  return cadence === "weekly" ? 7 : DAYS_PER_YEAR / PERIODS[cadence].countPerYear;
+}
+
+export function isInCadenceWindow(intervalDays: number, cadence: Cadence): boolean {
+  const { minimumDays, maximumDays } = PERIODS[cadence];
+  return intervalDays >= minimumDays && intervalDays <= maximumDays;
+}
+
+export function getNextExpectedDate(lastDate: IsoDate, cadence: Cadence): IsoDate {
+  return cadence === "weekly"
+    ? addDaysToDate(lastDate, 7)
+    : addMonthsToDate(lastDate, 12 / PERIODS[cadence].countPerYear);
+}
+
+export function isLapsed(nextExpected: IsoDate, cadence: Cadence, today: IsoDate): boolean {
+  return countDaysBetween(nextExpected, today) > LAPSE_PERIOD_COUNT * getPeriodDays(cadence);
+}
+
+export function getYearlyAmount(amountMinor: number, cadence: Cadence): number {
+  return amountMinor * PERIODS[cadence].countPerYear;
+}
