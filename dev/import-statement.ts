@@ -1,0 +1,63 @@
+import type { Account } from "@/lib/db/schema/accounts";
+import type { Result } from "@/lib/result";
+import type { PickedFile } from "@/lib/services/app-services";
+import { detectMapping } from "@/lib/statement/detect-mapping";
+import { getHeaderSignature } from "@/lib/statement/header-signature";
+import type { MappingQuestion } from "@/lib/statement/mapping-question";
+import { parseRows } from "@/lib/statement/parse-rows";
+import type { ParsedStatement } from "@/lib/statement/parsed-statement";
+import { readTable } from "@/lib/statement/read-table";
+import type { ReadErrorCode } from "@/lib/statement/statement-table";
+import { createTask, type Task } from "@/lib/tasks/task";
+import { prepareImport } from "@/lib/use-cases/prepare-import";
+import { type ImportBatchInput, saveImportBatch } from "@/lib/use-cases/save-import-batch";
+import type { UseCaseContext } from "@/lib/use-cases/use-case-context";
+
+type ReviewedStatement = {
+  questions: MappingQuestion[];
+  statement: ParsedStatement;
+  batch: ImportBatchInput;
+};
+
+/** Runs the import wizard's steps up to Review, accepting everything that is preselected. */
+export async function reviewStatement(
+  context: UseCaseContext,
+  account: Account,
+  file: PickedFile,
+  task: Task = createTask(),
+): Promise<Result<ReviewedStatement, ReadErrorCode>> {
+  const tableResult = await readTable(file.bytes, task);
+  if (!tableResult.ok) return tableResult;
+  const table = tableResult.value;
+  const { source } = table;
+  const accountCurrency = account.currency;
+  const { mapping, questions } = await detectMapping(table, { accountCurrency }, task);
+  const statement = await parseRows(table, mapping, accountCurrency, task);
+  const { rows, errors, skipped } = statement;
+  const { newRows } = await prepareImport(context, { account, source, rows }, task);
+  const batch: ImportBatchInput = {
+    account,
+    source,
+    fileName: file.name,
+    rows: newRows,
+    rowsTotal: rows.length + errors.length + skipped.length,
+    rowsDuplicate: rows.length - newRows.length,
+    rowsError: errors.length,
+    profile: { headerSignature: getHeaderSignature(table), mapping },
+  };
+  return { ok: true, value: { questions, statement, batch } };
+}
+
+/** Runs the whole import wizard, accepting everything that is preselected. */
+export async function importStatement(
+  context: UseCaseContext,
+  account: Account,
+  file: PickedFile,
+  task: Task = createTask(),
+): Promise<Result<ReviewedStatement, ReadErrorCode>> {
+  const result = await reviewStatement(context, account, file, task);
+  if (result.ok && result.value.batch.rows.length > 0) {
+    await saveImportBatch(context, result.value.batch, task);
+  }
+  return result;
+}

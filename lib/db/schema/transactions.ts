@@ -1,0 +1,56 @@
+import { sql } from "drizzle-orm";
+import { index, integer, sqliteTable, text, uniqueIndex } from "drizzle-orm/sqlite-core";
+import { CATEGORY_SOURCES } from "@/lib/categorization/system-categories";
+import { accounts } from "./accounts";
+import { categories } from "./categories";
+import { importBatches } from "./imports";
+import { recurringSeries } from "./recurring";
+
+export const transactions = sqliteTable(
+  "transactions",
+  {
+    id: text("id").primaryKey(),
+    accountId: text("account_id")
+      .notNull()
+      .references(() => accounts.id, { onDelete: "cascade" }),
+    batchId: text("batch_id")
+      .notNull()
+      .references(() => importBatches.id, { onDelete: "cascade" }),
+    date: text("date").notNull(),
+    description: text("description").notNull(),
+    normalizedMerchant: text("normalized_merchant").notNull(),
+    merchantName: text("merchant_name").notNull(),
+    /** See `buildSearchIndexText`. */
+    searchIndexText: text("search_index_text").notNull(),
+    /** Negative for spending. */
+    amountMinor: integer("amount_minor").notNull(),
+    currency: text("currency").notNull(),
+    categoryId: text("category_id")
+      .notNull()
+      .references(() => categories.id),
+    categorySource: text("category_source", { enum: CATEGORY_SOURCES }).notNull(),
+    excluded: integer("excluded", { mode: "boolean" }).notNull().default(false),
+    note: text("note"),
+    /** Unique within the account; see `createFingerprinter`. */
+    fingerprint: text("fingerprint").notNull(),
+    recurringSeriesId: text("recurring_series_id").references(() => recurringSeries.id, {
+      onDelete: "set null",
+    }),
+  },
+  (table) => [
+    uniqueIndex("transactions_fingerprint").on(table.accountId, table.date, table.fingerprint),
+    index("transactions_date").on(table.date),
+    index("transactions_merchant").on(table.normalizedMerchant, table.date),
+    index("transactions_category").on(table.categoryId, table.date),
+    index("transactions_batch").on(table.batchId),
+    index("transactions_currency").on(table.currency),
+    index("transactions_series")
+      .on(table.recurringSeriesId)
+      .where(sql`recurring_series_id is not null`),
+    index("transactions_manual_category")
+      .on(table.normalizedMerchant, table.categoryId)
+      .where(sql`category_source = 'manual'`),
+  ],
+);
+
+export type Transaction = typeof transactions.$inferSelect;

@@ -1,0 +1,19 @@
+import { openDatabaseAsync } from "expo-sqlite";
+import type { SqlConnection } from "@/lib/db/database";
+
+const DATABASE_FILE_NAME = "tallyglass.db";
+
+export async function openSqliteConnection(): Promise<SqlConnection> {
+  const database = await openDatabaseAsync(DATABASE_FILE_NAME);
+  return {
+    async execute(sql, parameters) {
+      const statement = await database.prepareAsync(sql);
+      try {
+        const result = await statement.executeForRawResultAsync(parameters);
+        return await result.getAllAsync();
+      } finally {
+        await statement.finalizeAsync();
+      }
+    },
+  };
+}

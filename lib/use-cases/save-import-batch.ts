@@ -1,0 +1,74 @@
+import { getEnclosingRange } from "@/lib/dates/iso-date";
+import { getMonth, type IsoMonth } from "@/lib/dates/iso-month";
+import { insertAccountIfMissing } from "@/lib/db/accounts";
+import { addRuleHits } from "@/lib/db/category-rules";
+import { insertImportBatch } from "@/lib/db/import-batches";
+import { insertImportedTransactions } from "@/lib/db/imported-transactions";
+import { upsertMappingProfile } from "@/lib/db/mapping-profiles";
+import type { Account } from "@/lib/db/schema/accounts";
+import type { ImportBatch, MappingProfile } from "@/lib/db/schema/imports";
+import type { PreparedRow } from "@/lib/import/prepared-import";
+import { createSubtask, type Task } from "@/lib/tasks/task";
+import { refreshRecurringSeries } from "./refresh-recurring-series";
+import type { UseCaseContext } from "./use-case-context";
+
+/** The share of the progress bar that inserting the rows takes. */
+const INSERT_PROGRESS_SHARE = 0.8;
+
+export type ImportBatchInput = Pick<
+  ImportBatch,
+  "source" | "fileName" | "rowsTotal" | "rowsDuplicate" | "rowsError"
+> & {
+  /** A new account is stored with its first import, so a cancelled import leaves none. */
+  account: Account;
+  /** The rows to add; at least one. */
+  rows: readonly PreparedRow[];
+  /** The layout to remember for this account. A screenshot has none. */
+  profile?: Pick<MappingProfile, "headerSignature" | "mapping">;
+};
+
+export type SavedImport = { batchId: string; addedCount: number; latestMonth: IsoMonth };
+
+function countRuleHits(rows: readonly PreparedRow[]): Map<string, number> {
+  const hitsByRuleId = new Map<string, number>();
+  for (const { ruleId } of rows) {
+    if (ruleId) hitsByRuleId.set(ruleId, (hitsByRuleId.get(ruleId) ?? 0) + 1);
+  }
+  return hitsByRuleId;
+}
+
+/** Stores the whole import or, when it fails or `task` is cancelled, none of it. */
+export async function saveImportBatch(
+  context: UseCaseContext,
+  { account, rows, profile, ...batchFields }: ImportBatchInput,
+  task: Task,
+): Promise<SavedImport> {
+  const dateRange = getEnclosingRange(rows.map(({ date }) => date));
+  if (!dateRange) throw new Error("rows must hold at least one row");
+
+  const importedAt = context.getCurrentTime().toISOString();
+  const accountId = account.id;
+  const batch = {
+    ...batchFields,
+    id: context.createId(),
+    accountId,
+    importedAt,
+    rowsAdded: rows.length,
+  };
+  const normalizedMerchants = [...new Set(rows.map((row) => row.normalizedMerchant))];
+
+  await context.database.write(async (session) => {
+    await insertAccountIfMissing(session, account);
+    await insertImportBatch(session, batch);
+    const insertTask = createSubtask(task, 0, INSERT_PROGRESS_SHARE);
+    await insertImportedTransactions(session, batch, rows, insertTask);
+    await addRuleHits(session, countRuleHits(rows));
+    if (profile) {
+      const id = context.createId();
+      await upsertMappingProfile(session, { ...profile, id, accountId, lastUsedAt: importedAt });
+    }
+    const seriesTask = createSubtask(task, INSERT_PROGRESS_SHARE, 1);
+    await refreshRecurringSeries(context, session, { accountId, normalizedMerchants }, seriesTask);
+  });
+  return { batchId: batch.id, addedCount: rows.length, latestMonth: getMonth(dateRange.endDate) };
+}
