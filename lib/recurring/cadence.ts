@@ -9,18 +9,25 @@ export const CADENCES = ["weekly", "monthly", "quarterly", "yearly"] as const;
 
 export type Cadence = (typeof CADENCES)[number];
 
-type Period = { minimumDays: number; maximumDays: number; countPerYear: number };
+type Period = {
+  minimumDays: number;
+  maximumDays: number;
+  /** The largest move of a billing date that a series continues through. */
+  shiftDays: number;
+  countPerYear: number;
+};
 
-const PERIODS: Record<Cadence, Period> = {
-  weekly: { minimumDays: 6, maximumDays: 8, countPerYear: 52 },
-  monthly: { minimumDays: 27, maximumDays: 33, countPerYear: 12 },
-  quarterly: { minimumDays: 85, maximumDays: 95, countPerYear: 4 },
-  yearly: { minimumDays: 355, maximumDays: 375, countPerYear: 1 },
+export const PERIODS: Record<Cadence, Period> = {
+  weekly: { minimumDays: 6, maximumDays: 8, shiftDays: 3, countPerYear: 52 },
+  monthly: { minimumDays: 27, maximumDays: 33, shiftDays: 6, countPerYear: 12 },
+  quarterly: { minimumDays: 85, maximumDays: 95, shiftDays: 8, countPerYear: 4 },
+  yearly: { minimumDays: 355, maximumDays: 375, shiftDays: 14, countPerYear: 1 },
 };
 
 const DAYS_PER_YEAR = 365.25;
 const LAPSE_PERIOD_COUNT = 1.5;
 
+/** Returns the mean length of one period. */
 export function getPeriodDays(cadence: Cadence): number {
   return cadence === "weekly" ? 7 : DAYS_PER_YEAR / PERIODS[cadence].countPerYear;
 }
@@ -36,6 +43,7 @@ export function getNextExpectedDate(lastDate: IsoDate, cadence: Cadence): IsoDat
     : addMonthsToDate(lastDate, 12 / PERIODS[cadence].countPerYear);
 }
 
+/** True when `today` is more than 1.5 periods after `nextExpected`. */
 export function isLapsed(nextExpected: IsoDate, cadence: Cadence, today: IsoDate): boolean {
   return countDaysBetween(nextExpected, today) > LAPSE_PERIOD_COUNT * getPeriodDays(cadence);
 }

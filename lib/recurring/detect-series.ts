@@ -1,40 +1,81 @@
-import { getMedian } from "@/lib/collections";
-import { countDaysBetween, type IsoDate } from "@/lib/dates/iso-date";
-import { CADENCES, type Cadence, getNextExpectedDate, isInCadenceWindow } from "./cadence";
+import type { IsoDate } from "@/lib/dates/iso-date";
+import { CADENCES, type Cadence, getNextExpectedDate } from "./cadence";
+import type { Charge } from "./charge";
+import { appendLatestCharges, joinRuns } from "./continue-runs";
+import { findRegularRuns } from "./find-regular-runs";
+import {
+  findIdenticalAmountRuns,
+  findRepeatedPriceRuns,
+  findSimilarAmountRuns,
+} from "./find-runs-by-amount";
+import { getCurrentAmount, hasFixedPrice } from "./price-changes";
+import { isEstablished, meetsBaseRule, type Run } from "./runs";
+import { compareCharges, type TimedCharge, toTimedCharge } from "./schedule";
 
-export type Charge = { id: string; date: IsoDate; amountMinor: number };
+export type { Charge };
 
 export type DetectedSeries = {
   cadence: Cadence;
+  /** By date. */
   charges: Charge[];
+  /** The current price, or a recent median for a bill that varies. */
   typicalAmountMinor: number;
   firstDate: IsoDate;
   lastDate: IsoDate;
   nextExpected: IsoDate;
+  /** The amounts are identical, apart from clean price steps. */
   hasFixedPrice: boolean;
 };
 
-export function detectSeries(unsortedCharges: Charge[]): DetectedSeries[] {
-  const charges = [...unsortedCharges].sort((left, right) =>
-    countDaysBetween(right.date, left.date),
-  );
-  const first = charges[0];
-  const last = charges.at(-1);
-  if (!first || !last || charges.length < 3) return [];
-  const median = getMedian(charges.map((charge) => charge.amountMinor));
-  if (charges.some((charge) => Math.abs(charge.amountMinor - median) * 10 > median)) return [];
-  const intervals = charges
-    .slice(1)
-    .map((charge, index) => countDaysBetween((charges[index] ?? first).date, charge.date));
-  return CADENCES.filter((cadence) =>
-    intervals.every((days) => isInCadenceWindow(days, cadence)),
-  ).map((cadence) => ({
+function listUnlinkedCharges(charges: TimedCharge[], runs: Run[]): TimedCharge[] {
+  if (runs.length === 0) return charges;
+  const linkedCharges = new Set(runs.flatMap((run) => run.charges));
+  return charges.filter((charge) => !linkedCharges.has(charge));
+}
+
+/** Looks at all charges together, then at similar amounts, then at identical amounts. */
+function findRuns(charges: TimedCharge[]): Run[] {
+  // Where every charge is on a schedule, there is no purchase to mistake for a price change.
+  const merchantRuns = findRegularRuns(charges);
+  if (listUnlinkedCharges(charges, merchantRuns).length === 0) return merchantRuns;
+
+  const runs = findSimilarAmountRuns(charges);
+  return runs.concat(findIdenticalAmountRuns(listUnlinkedCharges(charges, runs)));
+}
+
+function toSeries({ cadence, charges, first, last }: Run): DetectedSeries {
+  return {
     cadence,
-    charges,
-    typicalAmountMinor: Math.round(median),
+    charges: charges.map(({ id, date, amountMinor }) => ({ id, date, amountMinor })),
+    typicalAmountMinor: getCurrentAmount(charges, cadence),
     firstDate: first.date,
     lastDate: last.date,
     nextExpected: getNextExpectedDate(last.date, cadence),
-    hasFixedPrice: charges.every((charge) => charge.amountMinor === median),
-  }));
+    hasFixedPrice: hasFixedPrice(charges),
+  };
+}
+
+/**
+ * Finds the series in the spending of one merchant, in one account and one currency.
+ * The result is ordered by first date and does not depend on the order of `merchantCharges`.
+ */
+export function detectSeries(merchantCharges: Charge[]): DetectedSeries[] {
+  const charges = merchantCharges.map(toTimedCharge).sort(compareCharges);
+  const first = charges[0];
+  const last = charges.at(-1);
+  if (!first || !last) return [];
+
+  const cadence = CADENCES.find((candidate) => meetsBaseRule(charges, candidate));
+  if (cadence) return [toSeries({ cadence, charges, first, last })];
+
+  const runs = findRuns(charges);
+  const establishedCharges = new Set(runs.filter(isEstablished).map((run) => run.first));
+  if (establishedCharges.size === 0) return [];
+
+  const repeatedPriceRuns = findRepeatedPriceRuns(listUnlinkedCharges(charges, runs));
+  const seriesRuns = joinRuns(runs.concat(repeatedPriceRuns)).filter((run) =>
+    run.charges.some((charge) => establishedCharges.has(charge)),
+  );
+  appendLatestCharges(seriesRuns, listUnlinkedCharges(charges, seriesRuns), last.dayNumber);
+  return seriesRuns.map(toSeries);
 }

@@ -1,0 +1,39 @@
+import { getMedian } from "@/lib/collections";
+import type { IsoDate } from "@/lib/dates/iso-date";
+
+/** One spending transaction. `amountMinor` is positive. */
+export type Charge = { id: string; date: IsoDate; amountMinor: number };
+
+export const AMOUNT_TOLERANCE_PERCENT = 10;
+
+export function getMedianAmount(charges: readonly Charge[]): number {
+  return getMedian(charges.map((charge) => charge.amountMinor));
+}
+
+export function isSimilarAmount(amountMinor: number, referenceMinor: number): boolean {
+  return Math.abs(amountMinor - referenceMinor) * 100 <= referenceMinor * AMOUNT_TOLERANCE_PERCENT;
+}
+
+/** Returns the larger amount divided by the smaller one. */
+export function getAmountRatio(left: Charge, right: Charge): number {
+  return Math.max(left.amountMinor / right.amountMinor, right.amountMinor / left.amountMinor);
+}
+
+export function hasIdenticalAmounts(charges: readonly Charge[]): boolean {
+  return charges.every((charge) => charge.amountMinor === charges[0]?.amountMinor);
+}
+
+/** Splits `charges` before each charge for which `isBoundary` is true. */
+export function splitCharges<Item extends Charge>(
+  charges: readonly Item[],
+  isBoundary: (previous: Item, charge: Item) => boolean,
+): Item[][] {
+  const segments: Item[][] = [];
+  for (const charge of charges) {
+    const segment = segments.at(-1);
+    const previous = segment?.at(-1);
+    if (segment && previous && !isBoundary(previous, charge)) segment.push(charge);
+    else segments.push([charge]);
+  }
+  return segments;
+}
