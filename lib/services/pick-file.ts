@@ -30,6 +30,14 @@ async function readAndDeleteCopy({ name, uri }: DocumentPickerAsset): Promise<Pi
     return { ok: true, value: { name, bytes } };
   } finally {
     // A content:// URI is the user's original, which its provider would delete.
-    if (uri.startsWith("file://") && file.exists) file.delete();
+    if (uri.startsWith("file://")) deleteCopy(file);
+  }
+}
+
+function deleteCopy(file: File): void {
+  try {
+    file.delete();
+  } catch {
+    // The import can proceed, and `deletePickerCopies` removes the copy at the next launch.
   }
 }

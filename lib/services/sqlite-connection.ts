@@ -1,9 +1,11 @@
-import { openDatabaseAsync } from "expo-sqlite";
+import { defaultDatabaseDirectory, openDatabaseAsync } from "expo-sqlite";
 import type { SqlConnection } from "@/lib/db/database";
+import { excludeFromBackup } from "@/modules/backup-exclusion/exclude-from-backup";
 
 const DATABASE_FILE_NAME = "tallyglass.db";
 
 export async function openSqliteConnection(): Promise<SqlConnection> {
+  await excludeFromBackup(defaultDatabaseDirectory);
   const database = await openDatabaseAsync(DATABASE_FILE_NAME);
   return {
     async execute(sql, parameters) {
