@@ -1,4 +1,4 @@
-import { getMedian } from "@/lib/collections";
+import { getMedian, groupBy } from "@/lib/collections";
 import type { IsoDate } from "@/lib/dates/iso-date";
 
 /** One spending transaction. `amountMinor` is positive. */
@@ -23,17 +23,6 @@ export function hasIdenticalAmounts(charges: readonly Charge[]): boolean {
   return charges.every((charge) => charge.amountMinor === charges[0]?.amountMinor);
 }
 
-/** Splits `charges` before each charge for which `isBoundary` is true. */
-export function splitCharges<Item extends Charge>(
-  charges: readonly Item[],
-  isBoundary: (previous: Item, charge: Item) => boolean,
-): Item[][] {
-  const segments: Item[][] = [];
-  for (const charge of charges) {
-    const segment = segments.at(-1);
-    const previous = segment?.at(-1);
-    if (segment && previous && !isBoundary(previous, charge)) segment.push(charge);
-    else segments.push([charge]);
-  }
-  return segments;
+export function groupByAmount<Item extends Charge>(charges: readonly Item[]): Item[][] {
+  return [...groupBy(charges, (charge) => charge.amountMinor).values()];
 }

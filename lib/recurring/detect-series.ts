@@ -6,10 +6,11 @@ import { findRegularRuns } from "./find-regular-runs";
 import {
   findIdenticalAmountRuns,
   findRepeatedPriceRuns,
-  findSimilarAmountRuns,
+  findVaryingAmountRuns,
 } from "./find-runs-by-amount";
 import { getCurrentAmount, hasFixedPrice } from "./price-changes";
-import { isEstablished, meetsBaseRule, type Run } from "./runs";
+import { removeChanceRuns } from "./remove-chance-runs";
+import { isEstablished, listUnlinkedCharges, meetsBaseRule, type Run } from "./runs";
 import { compareCharges, type TimedCharge, toTimedCharge } from "./schedule";
 
 export type { Charge };
@@ -27,20 +28,23 @@ export type DetectedSeries = {
   hasFixedPrice: boolean;
 };
 
-function listUnlinkedCharges(charges: TimedCharge[], runs: Run[]): TimedCharge[] {
-  if (runs.length === 0) return charges;
-  const linkedCharges = new Set(runs.flatMap((run) => run.charges));
-  return charges.filter((charge) => !linkedCharges.has(charge));
-}
-
-/** Looks at all charges together, then at similar amounts, then at identical amounts. */
+/** Looks at all charges together, then for bills that vary, then for fixed prices. */
 function findRuns(charges: TimedCharge[]): Run[] {
   // Where every charge is on a schedule, there is no purchase to mistake for a price change.
   const merchantRuns = findRegularRuns(charges);
   if (listUnlinkedCharges(charges, merchantRuns).length === 0) return merchantRuns;
 
-  const runs = findSimilarAmountRuns(charges);
+  const runs = findVaryingAmountRuns(charges);
   return runs.concat(findIdenticalAmountRuns(listUnlinkedCharges(charges, runs)));
+}
+
+/** Joins `runs` across price changes and pauses, and drops those that form no series. */
+function assembleSeries(runs: Run[], charges: TimedCharge[]): Run[] {
+  const establishedCharges = new Set(runs.filter(isEstablished).map((run) => run.first));
+  const repeatedPriceRuns = findRepeatedPriceRuns(listUnlinkedCharges(charges, runs));
+  return joinRuns(runs.concat(repeatedPriceRuns)).filter((run) =>
+    run.charges.some((charge) => establishedCharges.has(charge)),
+  );
 }
 
 function toSeries({ cadence, charges, first, last }: Run): DetectedSeries {
@@ -69,13 +73,9 @@ export function detectSeries(merchantCharges: Charge[]): DetectedSeries[] {
   if (cadence) return [toSeries({ cadence, charges, first, last })];
 
   const runs = findRuns(charges);
-  const establishedCharges = new Set(runs.filter(isEstablished).map((run) => run.first));
-  if (establishedCharges.size === 0) return [];
+  if (runs.length === 0) return [];
 
-  const repeatedPriceRuns = findRepeatedPriceRuns(listUnlinkedCharges(charges, runs));
-  const seriesRuns = joinRuns(runs.concat(repeatedPriceRuns)).filter((run) =>
-    run.charges.some((charge) => establishedCharges.has(charge)),
-  );
+  const seriesRuns = removeChanceRuns(assembleSeries(runs, charges), charges);
   appendLatestCharges(seriesRuns, listUnlinkedCharges(charges, seriesRuns), last.dayNumber);
   return seriesRuns.map(toSeries);
 }

@@ -1,7 +1,6 @@
-import { groupBy, sumBy } from "@/lib/collections";
-import { getDayOfMonth } from "@/lib/dates/iso-date";
+import { sumBy } from "@/lib/collections";
 import { CADENCES, type Cadence, getPeriodDays, PERIODS } from "./cadence";
-import { isEstablished, linkRuns, MINIMUM_CHARGE_COUNT, type Run } from "./runs";
+import { hasBillingDay, isEstablished, linkRuns, MINIMUM_CHARGE_COUNT, type Run } from "./runs";
 import { isOnTime, measureInterval, type TimedCharge } from "./schedule";
 
 /** The share of the charges of one size that series must account for. */
@@ -12,17 +11,20 @@ const MAXIMUM_PARALLEL_PLAN_COUNT = 4;
 const IRREGULAR_CHARGE_WEIGHT = 0.5;
 const MAXIMUM_WEIGHTED_SHIFT_RATIO = 0.15;
 
-/** A cheap precondition: half of `charges` have a charge one cadence window later. */
+/** A cheap precondition: at least half of `charges` have a successor in the cadence window. */
 function hasPlausibleSpacing(charges: TimedCharge[], cadence: Cadence): boolean {
   const { minimumDays, maximumDays } = PERIODS[cadence];
   const planLimit = cadence === "weekly" ? 1 : MAXIMUM_PARALLEL_PLAN_COUNT;
-  let nextIndex = 0;
-  const linkedCharges = charges.filter(({ dayNumber }, index) => {
-    const getDaysToNext = () => (charges[nextIndex]?.dayNumber ?? Infinity) - dayNumber;
-    while (getDaysToNext() < minimumDays) nextIndex += 1;
-    return getDaysToNext() <= maximumDays && nextIndex - index <= planLimit + 1;
+  let missCount = 0;
+  return charges.every(({ dayNumber }, index) => {
+    let intervalDays = 0;
+    // One charge more than `planLimit` leaves room for a purchase between two billing dates.
+    for (let offset = 1; offset <= planLimit + 1 && intervalDays < minimumDays; offset += 1) {
+      intervalDays = (charges[index + offset]?.dayNumber ?? dayNumber) - dayNumber;
+    }
+    if (intervalDays < minimumDays || intervalDays > maximumDays) missCount += 1;
+    return missCount <= Math.ceil(charges.length / 2);
   });
-  return linkedCharges.length >= Math.floor(charges.length / 2);
 }
 
 function getChargeWeight(previous: TimedCharge, charge: TimedCharge, cadence: Cadence): number {
@@ -45,13 +47,6 @@ function isOverlapping(left: Run, right: Run): boolean {
   return (
     left.first.dayNumber <= right.last.dayNumber && right.first.dayNumber <= left.last.dayNumber
   );
-}
-
-function hasBillingDay({ charges, cadence }: Run): boolean {
-  if (cadence === "weekly") return false;
-  const chargesByDay = groupBy(charges, (charge) => getDayOfMonth(charge.date));
-  const minimumCount = Math.max(MINIMUM_CHARGE_COUNT, charges.length / 2);
-  return [...chargesByDay.values()].some((sameDay) => sameDay.length >= minimumCount);
 }
 
 /** Frequent purchases also split into parallel runs, but those keep no day of the month. */

@@ -1,6 +1,6 @@
 import type { IsoDate } from "@/lib/dates/iso-date";
 import type { Cadence } from "./cadence";
-import { type Charge, getMedianAmount, splitCharges } from "./charge";
+import { type Charge, getMedianAmount } from "./charge";
 
 export type PriceChange = { date: IsoDate; previousAmountMinor: number; amountMinor: number };
 
@@ -22,8 +22,22 @@ function removeOutliers(charges: Charge[]): Charge[] {
   });
 }
 
+/** Starts a new level at each charge for which `isNewLevel` is true. */
+function splitIntoLevels(
+  charges: Charge[],
+  isNewLevel: (level: Charge[], charge: Charge, index: number) => boolean,
+): Charge[][] {
+  const levels: Charge[][] = [];
+  charges.forEach((charge, index) => {
+    const level = levels.at(-1);
+    if (level && !isNewLevel(level, charge, index)) level.push(charge);
+    else levels.push([charge]);
+  });
+  return levels;
+}
+
 function splitAtAmountChanges(charges: Charge[]): Charge[][] {
-  return splitCharges(charges, (previous, charge) => previous.amountMinor !== charge.amountMinor);
+  return splitIntoLevels(charges, ([first], charge) => first?.amountMinor !== charge.amountMinor);
 }
 
 /** True when the date-ordered `charges` repeat one price, apart from clean steps and rare outliers. */
@@ -51,14 +65,9 @@ function isStep(baseline: Charge[], nextCharges: Charge[]): boolean {
 }
 
 function splitAtSteps(charges: Charge[]): Charge[][] {
-  const levels: Charge[][] = [];
-  charges.forEach((charge, index) => {
-    const level = levels.at(-1);
-    const nextCharges = charges.slice(index, index + RECENT_CHARGE_COUNT);
-    if (level && !isStep(level.slice(-MAXIMUM_BASELINE_COUNT), nextCharges)) level.push(charge);
-    else levels.push([charge]);
-  });
-  return levels;
+  return splitIntoLevels(charges, (level, _, index) =>
+    isStep(level.slice(-MAXIMUM_BASELINE_COUNT), charges.slice(index, index + RECENT_CHARGE_COUNT)),
+  );
 }
 
 /** Splits date-ordered `charges` into stretches at one price. */

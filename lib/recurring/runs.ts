@@ -1,5 +1,13 @@
+import { groupBy } from "@/lib/collections";
+import { getDayOfMonth } from "@/lib/dates/iso-date";
 import type { Cadence } from "./cadence";
-import { getAmountRatio, getMedianAmount, hasIdenticalAmounts, isSimilarAmount } from "./charge";
+import {
+  getAmountRatio,
+  getMedianAmount,
+  groupByAmount,
+  hasIdenticalAmounts,
+  isSimilarAmount,
+} from "./charge";
 import { type Interval, isOnTime, measureInterval, type TimedCharge } from "./schedule";
 
 /** Charges on one schedule, by date. A series consists of one or more runs. */
@@ -19,10 +27,6 @@ const MAXIMUM_PRICE_RATIO = 3;
 // Costs are in days of shift.
 const SKIPPED_PERIOD_COST = 6;
 const PRICE_CHANGE_COST = 2;
-
-export function createRun(cadence: Cadence, first: TimedCharge): Run {
-  return { cadence, charges: [first], first, last: first };
-}
 
 export function appendCharge(run: Run, charge: TimedCharge): void {
   run.charges.push(charge);
@@ -52,6 +56,25 @@ export function isEstablished({ charges, cadence }: Run): boolean {
   return charges.some((_, index) =>
     meetsBaseRule(charges.slice(index, index + MINIMUM_CHARGE_COUNT), cadence),
   );
+}
+
+/** True when at least 3 charges, and at least half of `run`, fall on one day of the month. */
+export function hasBillingDay({ charges, cadence }: Run): boolean {
+  if (cadence === "weekly") return false;
+  const chargesByDay = groupBy(charges, (charge) => getDayOfMonth(charge.date));
+  const minimumCount = Math.max(MINIMUM_CHARGE_COUNT, charges.length / 2);
+  return [...chargesByDay.values()].some((group) => group.length >= minimumCount);
+}
+
+/** True when one amount occurs in `charges` often enough to form a series. */
+export function hasRepeatedPrice(charges: TimedCharge[]): boolean {
+  return groupByAmount(charges).some((group) => group.length >= MINIMUM_CHARGE_COUNT);
+}
+
+export function listUnlinkedCharges(charges: TimedCharge[], runs: Run[]): TimedCharge[] {
+  if (runs.length === 0) return charges;
+  const linkedCharges = new Set(runs.flatMap((run) => run.charges));
+  return charges.filter((charge) => !linkedCharges.has(charge));
 }
 
 function getLinkCost({ shiftDays, skippedPeriodCount }: Interval, priceRatio: number): number {
@@ -88,7 +111,7 @@ export function linkRuns(charges: TimedCharge[], cadence: Cadence): Run[] {
   const runs: Run[] = [];
   unlinkedCharges.forEach((first, firstIndex) => {
     if (!first) return;
-    const run = createRun(cadence, first);
+    const run: Run = { cadence, charges: [first], first, last: first };
     let index = findSuccessorIndex(run, firstIndex, unlinkedCharges);
     while (index !== null) {
       const successor = unlinkedCharges[index];

@@ -8,7 +8,7 @@ export type TimedCharge = Charge & { dayNumber: number };
 /** The position of a charge on the schedule of an earlier one. */
 export type Interval = { skippedPeriodCount: number; shiftDays: number };
 
-export const MAXIMUM_SKIPPED_PERIOD_COUNT = 2;
+const MAXIMUM_SKIPPED_PERIOD_COUNT = 2;
 
 export function toTimedCharge({ id, date, amountMinor }: Charge): TimedCharge {
   return { id, date, amountMinor, dayNumber: toDayNumber(date) };
