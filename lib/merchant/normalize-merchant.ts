@@ -1,20 +1,45 @@
 import { foldText } from "@/lib/text/fold-text";
+import { formatName } from "./format-name";
+import { MAXIMUM_TOKEN_COUNT, selectName } from "./select-name";
+import { type Token, tokenizeDescription } from "./tokenize-description";
 
 export type Merchant = {
   /** The folded key: at most 3 tokens joined by one space, never empty. */
   normalizedMerchant: string;
   /** The readable name, with its accents. */
   merchantName: string;
-  /** The folded wording without references, dates and digits, for keyword matching. */
+  /** The folded wording without references and dates, for keyword matching. */
   keywordText: string;
 };
 
+const UNNAMED_MERCHANT: Merchant = { normalizedMerchant: "?", merchantName: "?", keywordText: "" };
+
+/** Derives the merchant's key, name and keyword text from a bank's `description` alone. */
 export function normalizeMerchant(description: string): Merchant {
-  const words = description.split(/[^\p{L}\p{M}\p{N}]+/u).filter((word) => /^\D+$/.test(word));
-  const merchantName = words.slice(0, 3).join(" ") || "?";
+  const tokens = tokenizeDescription(description);
+  if (tokens.length === 0) return UNNAMED_MERCHANT;
+
+  const name = selectName(tokens);
+  const wording = tokens.filter((token) => isWording(token) || name.includes(token));
+  // Without a name the channel wording stands in, and without that the numbers do.
+  const fallback = wording.length > 0 ? wording : tokens;
+  const keyTokens = name.length > 0 ? name : fallback.slice(0, MAXIMUM_TOKEN_COUNT);
   return {
-    normalizedMerchant: foldText(merchantName),
-    merchantName,
-    keywordText: foldText(words.join(" ")),
+    normalizedMerchant: createKey(keyTokens),
+    merchantName: formatName(keyTokens),
+    keywordText: wording.map((token) => token.folded).join(" "),
   };
+}
+
+function isWording({ kind }: Token): boolean {
+  return kind !== "reference" && kind !== "figure" && kind !== "month";
+}
+
+function createKey(tokens: Token[]): string {
+  // Every variant of a listed name takes its key from the usual spelling.
+  const key = tokens
+    .map(({ kind, text, folded }) => (kind === "name" ? foldText(text).replace("'", "") : folded))
+    .join(" ");
+  // A listed phrase is one token of several words.
+  return key.split(" ", MAXIMUM_TOKEN_COUNT).join(" ");
 }
