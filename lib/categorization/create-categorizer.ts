@@ -1,6 +1,8 @@
 import { memoize } from "@/lib/collections";
 import type { Merchant } from "@/lib/merchant/normalize-merchant";
+import { KEYWORD_FILES } from "./keyword-files";
 import { learnCategories, type ManualAssignment } from "./learn-categories";
+import { createKeywordMatcher } from "./match-keyword";
 import { type CategoryRulePattern, createRuleMatcher } from "./match-rule";
 import type { CategoryKey, CategorySource } from "./system-categories";
 
@@ -23,6 +25,7 @@ export function createCategorizer({
   rules,
   manualAssignments,
   categoryIdsByKey,
+  accountCurrency,
 }: CategorizerOptions): (merchant: Merchant, amountMinor: number) => CategorySuggestion {
   const uncategorisedId = categoryIdsByKey.get("uncategorised");
   if (uncategorisedId === undefined) {
@@ -30,14 +33,17 @@ export function createCategorizer({
   }
   const matchRule = memoize(createRuleMatcher(rules));
   const learnedCategoryIds = learnCategories(manualAssignments);
+  const matchKeyword = createKeywordMatcher(KEYWORD_FILES, accountCurrency);
 
-  return ({ normalizedMerchant }) => {
+  return (merchant, amountMinor) => {
+    const { normalizedMerchant } = merchant;
     const rule = matchRule(normalizedMerchant);
     if (rule) return { categoryId: rule.categoryId, categorySource: "rule", ruleId: rule.id };
 
     const learnedId = learnedCategoryIds.get(normalizedMerchant);
     if (learnedId) return { categoryId: learnedId, categorySource: "learned", ruleId: null };
 
-    return { categoryId: uncategorisedId, categorySource: "default", ruleId: null };
+    const categoryId = categoryIdsByKey.get(matchKeyword(merchant, amountMinor)) ?? uncategorisedId;
+    return { categoryId, categorySource: "default", ruleId: null };
   };
 }

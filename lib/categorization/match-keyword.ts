@@ -1,0 +1,53 @@
+import { memoize } from "@/lib/collections";
+import type { Merchant } from "@/lib/merchant/normalize-merchant";
+import type { KeywordFile } from "./keyword-files";
+import { type Keyword, parseKeywords } from "./parse-keywords";
+import { createKeywordSearch, type KeywordMatch } from "./search-keywords";
+import type { CategoryKey } from "./system-categories";
+
+/** Bank operations, best first. They outrank a merchant that the description also names. */
+const OPERATION_KEYS: CategoryKey[] = ["income", "fees", "cash"];
+
+/** Returns a function that gives the category of the best keyword in a merchant's wording. */
+export function createKeywordMatcher(
+  files: KeywordFile[],
+  accountCurrency: string,
+): (merchant: Merchant, amountMinor: number) => CategoryKey {
+  const searchKeywords = createKeywordSearch(parseKeywords(files, accountCurrency));
+  const rankKeywords = memoize((keywordText: string) => {
+    const matches = searchKeywords(keywordText);
+    const outgoingMatches = matches.filter(({ keyword }) => keyword.categoryKey !== "income");
+    return { incoming: rankMatches(matches), outgoing: rankMatches(outgoingMatches) };
+  });
+
+  return ({ keywordText, normalizedMerchant }, amountMinor) => {
+    const { incoming, outgoing } = rankKeywords(keywordText);
+    const keyword = (amountMinor > 0 ? incoming : outgoing).find(
+      ({ isAnchored, searchText }) =>
+        !isAnchored || ` ${normalizedMerchant} `.startsWith(searchText),
+    );
+    return keyword?.categoryKey ?? "uncategorised";
+  };
+}
+
+/** Sorts by rank. Within a rank the leftmost wins, since a name comes before its address. */
+function rankMatches(matches: KeywordMatch[]): Keyword[] {
+  return matches
+    .filter((match) => !matches.some((other) => isInside(match, other)))
+    .map(({ keyword }) => keyword)
+    .filter(({ categoryKey }) => categoryKey !== "uncategorised")
+    .sort((left, right) => getRank(left) - getRank(right));
+}
+
+function isInside(inner: KeywordMatch, outer: KeywordMatch): boolean {
+  const isShorter = inner.end - inner.start < outer.end - outer.start;
+  return isShorter && outer.start <= inner.start && inner.end <= outer.end;
+}
+
+function getRank({ categoryKey, strength }: Keyword): number {
+  const merchantRank = OPERATION_KEYS.length;
+  // A transfer is often only the channel by which a merchant was paid.
+  if (strength === "weak") return merchantRank + (categoryKey === "transfers" ? 3 : 2);
+  if (OPERATION_KEYS.includes(categoryKey)) return OPERATION_KEYS.indexOf(categoryKey);
+  return merchantRank + (strength === "local" ? 1 : 0);
+}
