@@ -43,6 +43,7 @@ function createScreenProject(platform) {
     transform: { "\\.mjs$": preset.transform["\\.[jt]sx?$"] },
     transformIgnorePatterns: [esmPattern, ...preset.transformIgnorePatterns.slice(1)],
     setupFiles: [...unitProject.setupFiles, "<rootDir>/test/support/mock-native-modules.ts"],
+    setupFilesAfterEnv: ["<rootDir>/test/support/configure-screen-tests.ts"],
   };
 }
 

@@ -4,9 +4,9 @@ import { excludeFromBackup } from "@/modules/backup-exclusion/exclude-from-backu
 
 const DATABASE_FILE_NAME = "tallyglass.db";
 
-export async function openSqliteConnection(): Promise<SqlConnection> {
+export async function openSqliteConnection(fileName = DATABASE_FILE_NAME): Promise<SqlConnection> {
   await excludeFromBackup(defaultDatabaseDirectory);
-  const database = await openDatabaseAsync(DATABASE_FILE_NAME);
+  const database = await openDatabaseAsync(fileName);
   return {
     async execute(sql, parameters) {
       const statement = await database.prepareAsync(sql);

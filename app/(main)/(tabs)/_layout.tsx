@@ -1,0 +1,14 @@
+import { Tabs } from "expo-router/js-tabs";
+import type { ReactNode } from "react";
+import { TabBar } from "@/components/app/tab-bar";
+
+export default function TabsLayout(): ReactNode {
+  return (
+    <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      <Tabs.Screen name="index" />
+      <Tabs.Screen name="transactions" />
+      <Tabs.Screen name="recurring" />
+      <Tabs.Screen name="settings" />
+    </Tabs>
+  );
+}

@@ -1,0 +1,15 @@
+import type { ReactNode } from "react";
+import { Screen, ScrollContent, TabHeader } from "@/components/ui/screen";
+import { SummarySkeleton } from "@/components/ui/skeleton";
+
+export { RouteErrorBoundary as ErrorBoundary } from "@/components/ui/route-error-boundary";
+
+export default function RecurringRoute(): ReactNode {
+  return (
+    <Screen header={<TabHeader title="Recurring" />}>
+      <ScrollContent>
+        <SummarySkeleton />
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,51 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, View } from "react-native";
+import { Dialog, Portal } from "react-native-paper";
+import { RADII } from "@/lib/theme/tokens";
+import { Button } from "./button";
+import { Text } from "./text";
+
+type ConfirmDialogProps = {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  /** "Cancel" by default. */
+  cancelLabel?: string;
+  isLoading?: boolean;
+  onConfirm: () => void;
+  onCancel: () => void;
+};
+
+/** Asks before something is deleted or discarded. It is open while it is mounted. */
+export function ConfirmDialog(props: ConfirmDialogProps): ReactNode {
+  const { title, message, confirmLabel, cancelLabel, isLoading, onConfirm, onCancel } = props;
+  const { t } = useTranslation();
+  return (
+    <Portal>
+      <Dialog visible onDismiss={onCancel} style={{ borderRadius: RADII.sheet, maxHeight: "90%" }}>
+        <ScrollView role="alertdialog" aria-label={title} bounces={false}>
+          <View className="gap-2 px-6 pb-6">
+            <Text role="heading" variant="section">
+              {title}
+            </Text>
+            <Text tone="mutedForeground" className="pb-3">
+              {message}
+            </Text>
+            <Button
+              variant="destructive"
+              label={confirmLabel}
+              isLoading={isLoading}
+              onPress={onConfirm}
+            />
+            <Button
+              variant="secondary"
+              label={cancelLabel ?? t("common.cancel")}
+              onPress={onCancel}
+            />
+          </View>
+        </ScrollView>
+      </Dialog>
+    </Portal>
+  );
+}

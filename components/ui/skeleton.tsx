@@ -1,0 +1,52 @@
+import { cx } from "class-variance-authority";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Card, ListCard } from "./card";
+
+const BAR_HEIGHTS = [52, 44, 60, 50, 68, 80, 66, 52, 58, 70, 62, 88];
+
+/** A grey block in the place of content that is loading. `className` gives its size. */
+export function Skeleton({ className }: { className: string }): ReactNode {
+  return <View className={cx("rounded-lg bg-muted", className)} />;
+}
+
+export function ListSkeleton({ rowCount = 6 }: { rowCount?: number }): ReactNode {
+  const { t } = useTranslation();
+  const rowKeys = Array.from({ length: rowCount }, (_, index) => `row-${index}`);
+  return (
+    <View accessible role="progressbar" aria-label={t("common.loading")}>
+      <ListCard>
+        {rowKeys.map((key) => (
+          <View key={key} className="flex-row items-center gap-3 px-4 py-3">
+            <Skeleton className="h-10 w-10" />
+            <View className="flex-1 gap-2">
+              <Skeleton className="h-3.5 w-3/5" />
+              <Skeleton className="h-3 w-2/5" />
+            </View>
+            <Skeleton className="h-3.5 w-14" />
+          </View>
+        ))}
+      </ListCard>
+    </View>
+  );
+}
+
+/** The shape of a screen that has a large figure and bars above a list. */
+export function SummarySkeleton(): ReactNode {
+  return (
+    <View className="gap-3">
+      <Card className="gap-3">
+        <Skeleton className="h-3 w-16" />
+        <Skeleton className="h-9 w-44" />
+        <View className="flex-row items-end gap-2 pt-4">
+          {[...BAR_HEIGHTS.entries()].map(([position, height]) => (
+            <View key={position} className="flex-1 rounded-md bg-muted" style={{ height }} />
+          ))}
+        </View>
+        <Skeleton className="mt-4 h-9 w-full" />
+      </Card>
+      <ListSkeleton rowCount={4} />
+    </View>
+  );
+}

@@ -1,0 +1,68 @@
+import { memoize } from "@/lib/collections";
+import { type DateRange, getDayOfMonth, type IsoDate } from "./iso-date";
+import { getMonth, type IsoMonth } from "./iso-month";
+
+/** The examples are in British English; the device's locale decides the order and the words. */
+const DATE_STYLES = {
+  /** 31 Dec */
+  short: { day: "numeric", month: "short" },
+  /** 31 December */
+  dayMonth: { day: "numeric", month: "long" },
+  /** 31 Dec 2026 */
+  medium: { day: "numeric", month: "short", year: "numeric" },
+  /** Thu 31 Dec */
+  weekday: { weekday: "short", day: "numeric", month: "short" },
+  /** Thu 31 Dec 2026 */
+  weekdayYear: { weekday: "short", day: "numeric", month: "short", year: "numeric" },
+  /** Thursday 31 December 2026 */
+  full: { weekday: "long", day: "numeric", month: "long", year: "numeric" },
+  /** T */
+  weekdayInitial: { weekday: "narrow" },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+const MONTH_STYLES = {
+  /** December 2026 */
+  long: { month: "long", year: "numeric" },
+  /** Dec 2026 */
+  short: { month: "short", year: "numeric" },
+  /** December */
+  name: { month: "long" },
+  /** Dec */
+  shortName: { month: "short" },
+  /** D */
+  initial: { month: "narrow" },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+export type DateFormatter = {
+  formatDate: (date: IsoDate, style: keyof typeof DATE_STYLES) => string;
+  formatMonth: (month: IsoMonth, style: keyof typeof MONTH_STYLES) => string;
+  /** "1–12 Nov" or "3 Oct – 12 Nov", with the year in the medium style. */
+  formatDateRange: (range: DateRange, style: "short" | "medium") => string;
+};
+
+export function createDateFormatter(locale: string): DateFormatter {
+  // An ISO date parses as midnight UTC. Totals are per Gregorian month, whatever the locale's calendar.
+  const getFormat = memoize(
+    (options: Intl.DateTimeFormatOptions) =>
+      new Intl.DateTimeFormat(locale, { ...options, timeZone: "UTC", calendar: "gregory" }),
+  );
+  const formatDate: DateFormatter["formatDate"] = (date, style) =>
+    getFormat(DATE_STYLES[style]).format(Date.parse(date));
+
+  return {
+    formatDate,
+    formatMonth: (month, style) => getFormat(MONTH_STYLES[style]).format(Date.parse(`${month}-01`)),
+    // Hermes has no DateTimeFormat.formatRange.
+    formatDateRange({ startDate, endDate }, style) {
+      if (startDate === endDate) return formatDate(endDate, style);
+      if (getMonth(startDate) !== getMonth(endDate)) {
+        const isSameYear = startDate.slice(0, 4) === endDate.slice(0, 4);
+        return `${formatDate(startDate, isSameYear ? "short" : style)} – ${formatDate(endDate, style)}`;
+      }
+      return getFormat(DATE_STYLES[style])
+        .formatToParts(Date.parse(endDate))
+        .map(({ type, value }) => (type === "day" ? `${getDayOfMonth(startDate)}–${value}` : value))
+        .join("");
+    },
+  };
+}

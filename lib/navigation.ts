@@ -1,0 +1,39 @@
+import { router } from "expo-router";
+import type { TransactionFilter } from "@/lib/db/transaction-filter";
+
+/** Returns to the previous screen, or to Overview when this one was opened directly. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace("/");
+}
+
+export function openImport(): void {
+  router.navigate("/import");
+}
+
+/** Opens the transactions behind a figure, on top of the screen that shows it. */
+export function openTransactionList(filter: TransactionFilter): void {
+  router.push({ pathname: "/transaction-list", params: filter });
+}
+
+export function openTransaction(id: string): void {
+  router.push({ pathname: "/transaction/[id]", params: { id } });
+}
+
+export function openSeries(id: string): void {
+  router.push({ pathname: "/series/[id]", params: { id } });
+}
+
+/** Without `month` and `accountId`, the screen shows the latest month of all accounts. */
+type AnalysisParameters = { month?: string; accountId?: string };
+
+export function openCategory(id: string, parameters: AnalysisParameters = {}): void {
+  router.push({ pathname: "/category/[id]", params: { id, ...parameters } });
+}
+
+export function openMerchant(
+  normalizedMerchant: string,
+  parameters: AnalysisParameters = {},
+): void {
+  router.push({ pathname: "/merchant", params: { normalizedMerchant, ...parameters } });
+}

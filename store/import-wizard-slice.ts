@@ -1,0 +1,7 @@
+import { createSlice } from "@reduxjs/toolkit";
+
+export const importWizardSlice = createSlice({
+  name: "importWizard",
+  initialState: {},
+  reducers: {},
+});

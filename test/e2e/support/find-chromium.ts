@@ -1,0 +1,16 @@
+import { existsSync } from "node:fs";
+import { delimiter, join } from "node:path";
+
+const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome", "chrome"];
+
+export function findChromium(): string {
+  const directories = (process.env.PATH ?? "").split(delimiter);
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    EXECUTABLE_NAMES.flatMap((name) => directories.map((directory) => join(directory, name))).find(
+      (path) => existsSync(path),
+    );
+  if (!executablePath)
+    throw new Error("Chromium is not on PATH; set CHROMIUM_PATH to its executable");
+  return executablePath;
+}
