@@ -59,6 +59,10 @@ CREATE TABLE `recurring_series` (
 	`next_expected` text NOT NULL,
 	`status` text NOT NULL,
 	`is_subscription` integer NOT NULL,
+	`price_change_date` text,
+	`price_change_minor` integer DEFAULT 0 NOT NULL,
+	`is_unseen` integer DEFAULT false NOT NULL,
+	`has_unseen_price_rise` integer DEFAULT false NOT NULL,
 	FOREIGN KEY (`account_id`) REFERENCES `accounts`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
@@ -69,6 +73,7 @@ CREATE TABLE `series_decisions` (
 	`normalized_merchant` text NOT NULL,
 	`cadence` text NOT NULL,
 	`currency` text NOT NULL,
+	`charge_date` text NOT NULL,
 	`amount_minor` integer NOT NULL,
 	`status` text NOT NULL,
 	`is_subscription` integer,

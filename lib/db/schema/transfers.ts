@@ -18,3 +18,5 @@ export const transferPairs = sqliteTable(
     index("transfer_pairs_incoming").on(table.incomingId),
   ],
 );
+
+export type TransferStatus = typeof transferPairs.$inferSelect.status;
