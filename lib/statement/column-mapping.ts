@@ -16,7 +16,10 @@ export type ColumnMapping = {
   creditColumn: number | null;
   currencyColumn: number | null;
   balanceColumn: number | null;
-  /** Holds words such as "Debit" and "Credit", which give `amountColumn` its sign. */
+  /**
+   * Holds words such as "Debit" and "Credit", which give `amountColumn` its sign. When it equals
+   * `balanceColumn`, the rise or fall of the balance gives the sign.
+   */
   directionColumn: number | null;
   /** Holds a charge that the row's amount does not include. */
   feeColumn: number | null;
@@ -30,6 +33,8 @@ export type ColumnMapping = {
   decimalSeparator: DecimalSeparator;
   /** The sign that spending has in `amountColumn`. */
   spendingSign: "negative" | "positive";
+  /** Whether `spendingSign` is the user's answer, so that it is not asked again. */
+  isSignAnswered?: boolean;
 };
 
 /** The formats that Mapping offers. Labels are under `dateFormats` in statement.json. */

@@ -1,7 +1,14 @@
-import type { Task } from "@/lib/tasks/task";
-import { type ColumnMapping, EMPTY_MAPPING } from "./column-mapping";
+import { createSubtask, type Task } from "@/lib/tasks/task";
+import type { ColumnMapping } from "./column-mapping";
+import { createColumnsQuestion } from "./detection/create-questions";
+import { detectColumns } from "./detection/detect-columns";
+import { detectFormats } from "./detection/detect-formats";
+import { createDetectionContext, readSampleEntries } from "./detection/detection-context";
+import { resolveHeaderRowIndex } from "./detection/saved-header-row";
 import type { MappingQuestion } from "./mapping-question";
 import type { StatementTable } from "./statement-table";
+
+const FORMAT_FIELDS = ["dateFormat", "decimalSeparator", "spendingSign"] as const;
 
 export type DetectionOptions = {
   accountCurrency: string;
@@ -13,23 +20,43 @@ export type DetectionOptions = {
 export type MappingDetection = {
   mapping: ColumnMapping;
   questions: MappingQuestion[];
+  /** False when the file contradicts the saved mapping in its columns or in a format. */
   isSavedMappingApplied: boolean;
 };
 
+/** Works out how to read `table`, and lists what the file leaves for the user to answer. */
 export async function detectMapping(
   table: StatementTable,
-  { savedMapping, headerRowIndex = 0 }: DetectionOptions,
+  { accountCurrency, savedMapping, headerRowIndex: pickedIndex }: DetectionOptions,
   task: Task,
 ): Promise<MappingDetection> {
-  await task.checkpoint(1);
-  const hasCreditColumn = /credit/i.test(String(table.rows[0]?.cells[3]));
-  const mapping: ColumnMapping = savedMapping ?? {
-    ...EMPTY_MAPPING,
-    ...(hasCreditColumn ? { debitColumn: 2, creditColumn: 3 } : { amountColumn: 2 }),
-    headerRowIndex,
-    dateColumn: 0,
-    descriptionColumns: [1],
-    decimalSeparator: String(table.rows[1]?.cells[2]).includes(",") ? "," : ".",
-  };
-  return { mapping, questions: [], isSavedMappingApplied: savedMapping !== undefined };
+  const headerRowIndex =
+    pickedIndex === undefined ? resolveHeaderRowIndex(table, savedMapping) : pickedIndex;
+  const context = createDetectionContext(table, headerRowIndex, accountCurrency);
+  const columns = await detectColumns(context, createSubtask(task, 0, 0.2));
+  const detected = await detectFormats(
+    context,
+    columns.mapping,
+    undefined,
+    createSubtask(task, 0.2, 0.6),
+  );
+  if (savedMapping) {
+    const savedColumns = { ...savedMapping, headerRowIndex };
+    const saved = await detectFormats(
+      context,
+      savedColumns,
+      savedMapping,
+      createSubtask(task, 0.6, 1),
+    );
+    const countRows = (mapping: ColumnMapping) => readSampleEntries(context, mapping).length;
+    if (countRows(saved.mapping) >= Math.max(1, countRows(detected.mapping) * 0.9)) {
+      const isSavedMappingApplied = FORMAT_FIELDS.every(
+        (field) => saved.mapping[field] === savedMapping[field],
+      );
+      return { ...saved, isSavedMappingApplied };
+    }
+  }
+  const columnsQuestion = createColumnsQuestion(detected.mapping, columns.isAmountSettled);
+  const questions = columnsQuestion ? [columnsQuestion, ...detected.questions] : detected.questions;
+  return { mapping: detected.mapping, questions, isSavedMappingApplied: false };
 }

@@ -1,5 +1,13 @@
 import type { DecimalSeparator } from "./column-mapping";
+import { type AmountParts, splitAmount } from "./split-amount";
 import type { Cell } from "./statement-table";
+
+/** Keeps every amount, and sums of many, exact as a double. */
+const MAX_MINOR_UNITS = 10 ** 15;
+/** Enough for any currency, and few enough to drop the binary noise of a numeric cell. */
+const NUMERIC_CELL_DECIMALS = 6;
+const INTEGER_PATTERN = /^\d*$/;
+const GROUPED_INTEGER_PATTERN = /^[1-9]\d{0,2}(?:[.,' ]\d{2,3})*[.,' ]\d{3}$/;
 
 /** Returns the signed amount of `cell` in minor units, or null when it is not an amount. */
 export function parseAmount(
@@ -7,11 +15,36 @@ export function parseAmount(
   decimalSeparator: DecimalSeparator,
   decimals: number,
 ): number | null {
-  const text = String(cell);
-  if (!/\d/.test(text)) return null;
-  const [integer = "", fraction = ""] = text
-    .split(decimalSeparator)
-    .map((part) => part.replace(/\D/g, ""));
-  const magnitude = Number(integer + fraction.padEnd(decimals, "0").slice(0, decimals));
-  return /[-−(]/.test(text) ? -magnitude : magnitude;
+  const parts = splitAmountCell(cell, decimalSeparator);
+  return parts && toMinorUnits(parts, decimalSeparator, decimals);
+}
+
+/** Splits a text or numeric cell. A number is written out with `decimalSeparator`. */
+export function splitAmountCell(
+  cell: Cell,
+  decimalSeparator: DecimalSeparator,
+): AmountParts | null {
+  if (typeof cell === "string") return splitAmount(cell);
+  return splitAmount(cell.toFixed(NUMERIC_CELL_DECIMALS).replace(".", decimalSeparator));
+}
+
+/** Rounds half away from zero. Returns null when the digits contradict `decimalSeparator`. */
+export function toMinorUnits(
+  { digits, isNegative, direction }: AmountParts,
+  decimalSeparator: DecimalSeparator,
+  decimals: number,
+): number | null {
+  const separatorIndex = digits.indexOf(decimalSeparator);
+  const integerPart = separatorIndex < 0 ? digits : digits.slice(0, separatorIndex);
+  const fraction = separatorIndex < 0 ? "" : digits.slice(separatorIndex + 1);
+  if (!INTEGER_PATTERN.test(fraction)) return null;
+  const isGrouped = !INTEGER_PATTERN.test(integerPart);
+  // Without a fraction, "12,50" under a decimal point must not become 1250.
+  if (isGrouped && fraction === "" && !GROUPED_INTEGER_PATTERN.test(integerPart)) return null;
+  const integer = isGrouped ? integerPart.replace(/\D/g, "") : integerPart;
+  const truncated = Number(integer + fraction.slice(0, decimals).padEnd(decimals, "0"));
+  const magnitude = truncated + (fraction.charAt(decimals) >= "5" ? 1 : 0);
+  if (magnitude >= MAX_MINOR_UNITS) return null;
+  const isDebit = direction === null ? isNegative : direction === "debit";
+  return isDebit && magnitude > 0 ? -magnitude : magnitude;
 }

@@ -1,10 +1,12 @@
-import { getCurrencyDecimals } from "@/lib/money/currencies";
-import type { Task } from "@/lib/tasks/task";
+import { forEachChunk, type Task } from "@/lib/tasks/task";
 import type { ColumnMapping } from "./column-mapping";
-import { parseAmount } from "./parse-amount";
-import { parseDate } from "./parse-date";
+import { getDataRows } from "./header-row";
 import type { ParsedStatement } from "./parsed-statement";
-import { formatRowText, getCell, type StatementTable } from "./statement-table";
+import { createStatementBuilder } from "./rows/statement-builder";
+import type { StatementTable } from "./statement-table";
+
+/** Bounds a preview under a wrong mapping, where every row may be skipped. */
+const MAX_PREVIEW_TABLE_ROW_COUNT = 300;
 
 export async function parseRows(
   table: StatementTable,
@@ -12,52 +14,31 @@ export async function parseRows(
   accountCurrency: string,
   task: Task,
 ): Promise<ParsedStatement> {
-  await task.checkpoint(1);
-  return previewRows(table, mapping, accountCurrency, table.rows.length);
+  const builder = createStatementBuilder(table, mapping, accountCurrency);
+  const dataRows = getDataRows(table, mapping.headerRowIndex);
+  await forEachChunk(dataRows, task, (rows) => rows.forEach(builder.addRow));
+  return builder.build();
 }
 
-/** Parses rows from the top until `rowCount` of them are transactions or errors. */
+/** Parses rows from the top and returns the first `rowCount` that are transactions or errors. */
 export function previewRows(
   table: StatementTable,
   mapping: ColumnMapping,
   accountCurrency: string,
   rowCount: number,
 ): ParsedStatement {
-  const statement: ParsedStatement = {
-    rows: [],
-    errors: [],
-    skipped: [],
-    balanceCheck: { status: "absent" },
-    statementCurrency: null,
+  const builder = createStatementBuilder(table, mapping, accountCurrency);
+  const dataRows = getDataRows(table, mapping.headerRowIndex);
+  // Further rows can continue a description or show a sign, so more are read than returned.
+  dataRows.slice(0, Math.max(rowCount, MAX_PREVIEW_TABLE_ROW_COUNT)).forEach(builder.addRow);
+  const statement = builder.build();
+  const lineNumbers = [...statement.rows, ...statement.errors].map(({ lineNumber }) => lineNumber);
+  const endLineNumber = lineNumbers.sort((left, right) => left - right)[rowCount] ?? Infinity;
+  const isShown = ({ lineNumber }: { lineNumber: number }) => lineNumber < endLineNumber;
+  return {
+    ...statement,
+    rows: statement.rows.filter(isShown),
+    errors: statement.errors.filter(isShown),
+    skipped: statement.skipped.filter(isShown),
   };
-  for (const row of table.rows.slice((mapping.headerRowIndex ?? -1) + 1).slice(0, rowCount)) {
-    const { lineNumber } = row;
-    const readAmount = (column: number | null) =>
-      parseAmount(
-        getCell(row, column),
-        mapping.decimalSeparator,
-        getCurrencyDecimals(accountCurrency),
-      ) ?? 0;
-    const date = parseDate(getCell(row, mapping.dateColumn), mapping.dateFormat);
-    const amountMinor =
-      readAmount(mapping.amountColumn) +
-      readAmount(mapping.creditColumn) -
-      readAmount(mapping.debitColumn);
-    const description = mapping.descriptionColumns.map((column) => getCell(row, column)).join(" ");
-    if (date && amountMinor)
-      statement.rows.push({
-        lineNumber,
-        date,
-        description,
-        amountMinor,
-        currency: accountCurrency,
-      });
-    else
-      statement.errors.push({
-        lineNumber,
-        text: formatRowText(row),
-        reason: date ? "invalid_amount" : "invalid_date",
-      });
-  }
-  return statement;
 }

@@ -19,6 +19,7 @@ export type SkipReason =
   | "reverted"
   | "zero_amount"
   | "repeated_header"
+  | "above_header"
   | "continuation"
   | "note";
 

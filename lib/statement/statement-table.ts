@@ -12,6 +12,8 @@ export type StatementTable = {
   source: "csv" | "xlsx";
   /** The encoding that a text file was decoded with; null for a workbook. */
   encoding: string | null;
+  /** Absent for a workbook. */
+  delimiter?: string;
   rows: TableRow[];
   /** The year from which the file's date serials count. */
   serialEpoch: 1900 | 1904;

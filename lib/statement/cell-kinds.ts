@@ -1,0 +1,48 @@
+import type { DateFormat } from "./column-mapping";
+import { parseAmount } from "./parse-amount";
+import { parseDate } from "./parse-date";
+import type { Cell, TableRow } from "./statement-table";
+
+const TEXT_DATE_FORMATS: DateFormat[] = ["year_first", "day_first", "month_first"];
+const PLACEHOLDER_PATTERN = /^(?:[-–—]{1,3}|n\/a|null)$/i;
+
+/** Returns whether `cell` is empty or holds a stand-in for "nothing", such as a dash. */
+export function isBlankCell(cell: Cell): boolean {
+  return cell === "" || (typeof cell === "string" && PLACEHOLDER_PATTERN.test(cell));
+}
+
+/** Returns whether `cell` reads as a date. Six bare digits are more often an amount or a code. */
+export function isDateCell(cell: Cell): boolean {
+  const text = String(cell);
+  if (!/\p{Nd}/u.test(text) || /^\d{6}$/.test(text)) return false;
+  return TEXT_DATE_FORMATS.some((format) => parseDate(text, format) !== null);
+}
+
+export function isSerialCell(cell: Cell): boolean {
+  return parseDate(cell, "excel_serial") !== null;
+}
+
+export function isAmountCell(cell: Cell): boolean {
+  return parseAmount(cell, ".", 0) !== null || parseAmount(cell, ",", 0) !== null;
+}
+
+/** Returns whether `cells` hold a date and, in another cell, an amount. */
+export function hasDateAndAmount(cells: Cell[]): boolean {
+  const textDateIndex = cells.findIndex(isDateCell);
+  const dateIndex = textDateIndex >= 0 ? textDateIndex : cells.findIndex(isSerialCell);
+  return dateIndex >= 0 && cells.some((cell, index) => index !== dateIndex && isAmountCell(cell));
+}
+
+export function isTransactionLike(row: TableRow | undefined): boolean {
+  return row !== undefined && hasDateAndAmount(row.cells);
+}
+
+export function countFilledCells(row: TableRow): number {
+  return row.cells.filter((cell) => cell !== "").length;
+}
+
+/** Returns whether `row` has two or more cells with text and none with a date or an amount. */
+export function isLabelRow(row: TableRow | undefined): row is TableRow {
+  if (row === undefined || countFilledCells(row) < 2) return false;
+  return !row.cells.some((cell) => isAmountCell(cell) || isDateCell(cell));
+}

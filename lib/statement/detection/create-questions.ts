@@ -1,0 +1,82 @@
+import { memoize } from "@/lib/collections";
+import type { ColumnMapping, DateFormat } from "../column-mapping";
+import type { DateOrderQuestion, MappingQuestion, SignQuestion } from "../mapping-question";
+import { parseDate, removeTime } from "../parse-date";
+import { createRowReader } from "../rows/read-row";
+import { findAmountsByBalance } from "../rows/sign-by-balance";
+import { getCellText } from "../statement-table";
+import { type DetectionContext, readSampleEntries } from "./detection-context";
+
+/** Asks about the first row that `formats` read differently. */
+export function createDateOrderQuestion(
+  context: DetectionContext,
+  mapping: ColumnMapping,
+  formats: DateFormat[],
+): DateOrderQuestion | null {
+  const orderedFormats = [
+    mapping.dateFormat,
+    ...formats.filter((format) => format !== mapping.dateFormat),
+  ];
+  const listAnswers = memoize((dateText: string) =>
+    orderedFormats.flatMap((dateFormat) => {
+      const date = parseDate(dateText, dateFormat);
+      return date ? [{ date, mappingPatch: { dateFormat } }] : [];
+    }),
+  );
+  for (const row of context.dataRows) {
+    const dateText = removeTime(getCellText(row, mapping.dateColumn));
+    const answers = listAnswers(dateText);
+    if (new Set(answers.map(({ date }) => date)).size < 2) continue;
+    const outcome = createRowReader(context.table, mapping, context.accountCurrency)(row);
+    const description = "date" in outcome ? outcome.description : "";
+    return {
+      kind: "date_order",
+      example: { lineNumber: row.lineNumber, dateText, description },
+      answers,
+    };
+  }
+  return null;
+}
+
+/** Asks about the first positive amount whose direction nothing in the file gives. */
+export function createSignQuestion(
+  context: DetectionContext,
+  mapping: ColumnMapping,
+): SignQuestion | null {
+  const entries = readSampleEntries(context, {
+    ...mapping,
+    spendingSign: "negative",
+    feeColumn: null,
+  });
+  const knownAmounts = mapping.directionColumn === null ? null : findAmountsByBalance(entries);
+  const entry = entries.find(
+    ({ amountMinor, lineNumber }) => amountMinor > 0 && !knownAmounts?.has(lineNumber),
+  );
+  if (!entry) return null;
+  const { lineNumber, date, description, amountMinor, currency } = entry;
+  const answers: SignQuestion["answers"] = [
+    { direction: "out", mappingPatch: { spendingSign: "positive" } },
+    { direction: "in", mappingPatch: { spendingSign: "negative" } },
+  ];
+  return {
+    kind: "sign",
+    example: { lineNumber, date, description, magnitudeMinor: amountMinor, currency },
+    answers: mapping.spendingSign === "positive" ? answers : answers.toReversed(),
+  };
+}
+
+/** Asks for the columns that are missing, or that were only guessed. */
+export function createColumnsQuestion(
+  mapping: ColumnMapping,
+  isAmountSettled: boolean,
+): MappingQuestion | null {
+  const isUnsettled = {
+    date: mapping.dateColumn === null,
+    description: mapping.descriptionColumns.length === 0 && mapping.payeeColumn === null,
+    amount: !isAmountSettled,
+  };
+  const unsettledRoles = (["date", "description", "amount"] as const).filter(
+    (role) => isUnsettled[role],
+  );
+  return unsettledRoles.length > 0 ? { kind: "columns", unsettledRoles } : null;
+}

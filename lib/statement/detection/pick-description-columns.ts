@@ -1,0 +1,98 @@
+import { sumBy } from "@/lib/collections";
+import type { ColumnMapping } from "../column-mapping";
+import { countMatches, findBest } from "../scoring";
+import { hasConcept } from "../vocabulary/header-concepts";
+import { type ColumnProfile, getDistinctRatio, isConstant } from "./profile-columns";
+
+const MAX_COLUMN_COUNT = 4;
+const MAX_SCORED_LETTER_COUNT = 24;
+/** A word without digits in it; the letters of "TRX20250417AB" do not count. */
+const WORD_PATTERN = /(?<![\p{L}\d])\p{L}{2,}(?![\p{L}\d])/gu;
+
+type TextRole = "counterparty" | "payer" | "payee" | "name" | "description" | "memo";
+type DescriptionColumns = Pick<ColumnMapping, "descriptionColumns" | "payerColumn" | "payeeColumn">;
+
+function getTextRole({ concepts }: ColumnProfile): TextRole | null {
+  const isDescription = concepts.has("description");
+  if (concepts.has("memo") && !isDescription) return "memo";
+  if (hasConcept(concepts, "unrelated", "card", "currency", "amount", "date") && !isDescription)
+    return null;
+  if (concepts.has("unrelated") || (concepts.has("type") && !isDescription && concepts.size === 1))
+    return null;
+  if (concepts.has("counterparty") || (concepts.has("payer") && concepts.has("payee")))
+    return "counterparty";
+  return (
+    (["payer", "payee", "description", "name"] as const).find((role) => concepts.has(role)) ?? null
+  );
+}
+
+/** Scores how much a column reads like descriptions: full, varied and made of words. */
+function scoreText(profile: ColumnProfile): number {
+  const letterCount = sumBy(profile.values, (cell) => {
+    const words = String(cell).slice(0, 100).match(WORD_PATTERN) ?? [];
+    return Math.min(MAX_SCORED_LETTER_COUNT, words.join("").length);
+  });
+  return (letterCount / (profile.cells.length || 1)) * getDistinctRatio(profile);
+}
+
+/**
+ * Picks the counterparty, then the description and memo columns. Headings decide wherever they
+ * can, so that every export of one bank gives a transaction the same description.
+ */
+export function pickDescriptionColumns(profiles: ColumnProfile[]): DescriptionColumns {
+  const texts = profiles.filter(
+    ({ amountRatio, dateRatio }) => amountRatio < 0.9 && dateRatio < 0.9,
+  );
+  const listRole = (role: TextRole) => texts.filter((profile) => getTextRole(profile) === role);
+  const [payer, payee] = [pickNamed(listRole("payer")), pickNamed(listRole("payee"))];
+  const hasBothParties = payer !== undefined && payee !== undefined;
+  const explicitParties = [
+    ...listRole("counterparty"),
+    ...(hasBothParties ? [] : [payee ?? payer]),
+  ].filter((profile) => profile !== undefined);
+  const memos = [...listRole("description"), ...listRole("memo")];
+  // A bare "Name" that never changes is the account holder's.
+  const names = listRole("name").filter(
+    (name) => memos.length === 0 || !isConstant(name) || memos.every(isConstant),
+  );
+  const parties = explicitParties.length > 0 ? explicitParties.slice(0, 2) : names.slice(0, 1);
+  const columns = [...parties, ...memos].slice(0, MAX_COLUMN_COUNT);
+  const labelled = hasBothParties ? [payer, payee, ...columns] : columns;
+  const guessed = coversMostRows(labelled)
+    ? []
+    : guessColumns(texts.filter((text) => !labelled.includes(text)));
+  return {
+    descriptionColumns: [...parties, ...guessed, ...columns.slice(parties.length)].map(
+      ({ index }) => index,
+    ),
+    payerColumn: hasBothParties ? payer.index : null,
+    payeeColumn: hasBothParties ? payee.index : null,
+  };
+}
+
+function pickNamed(profiles: ColumnProfile[]): ColumnProfile | undefined {
+  return profiles.find(({ concepts }) => concepts.has("name")) ?? profiles[0];
+}
+
+function coversMostRows(columns: ColumnProfile[]): boolean {
+  const rowIndexes = [...(columns[0]?.cells.keys() ?? [])];
+  const coveredCount = countMatches(rowIndexes, (index) =>
+    columns.some(({ cells }) => cells[index] !== ""),
+  );
+  return coveredCount * 2 > rowIndexes.length;
+}
+
+/** Takes the best column by its values, with any other that is varied and nearly as good. */
+function guessColumns(texts: ColumnProfile[]): ColumnProfile[] {
+  const getScore = (profile: ColumnProfile) =>
+    scoreText(profile) * (hasConcept(profile.concepts, "unrelated", "card") ? 0.1 : 1);
+  const hasLetters = ({ values }: ColumnProfile) =>
+    values.some((cell) => /\p{L}/u.test(String(cell)));
+  const best = findBest(texts.filter(hasLetters), getScore);
+  if (!best) return [];
+  const isRival = (profile: ColumnProfile) =>
+    profile.values.length > 2 &&
+    getDistinctRatio(profile) > 0.8 &&
+    getScore(profile) > getScore(best) * 0.5;
+  return texts.filter((profile) => profile === best || isRival(profile)).slice(0, 2);
+}

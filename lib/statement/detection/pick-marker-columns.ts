@@ -1,0 +1,103 @@
+import { memoize } from "@/lib/collections";
+import type { ColumnMapping } from "../column-mapping";
+import { findBest, getMatchRatio } from "../scoring";
+import type { Cell } from "../statement-table";
+import { findLabelCurrency, listCurrencyCodes } from "../vocabulary/currency-names";
+import { hasConcept } from "../vocabulary/header-concepts";
+import { findDirection, findStatus } from "../vocabulary/markers";
+import type { ColumnProfile } from "./profile-columns";
+
+const MAX_STATUS_WORD_COUNT = 3;
+
+function getRecognisedRatio(
+  { values }: ColumnProfile,
+  recognise: (text: string) => unknown,
+): number {
+  return getMatchRatio(
+    values,
+    memoize((cell: Cell) => Boolean(recognise(String(cell)))),
+  );
+}
+
+function isFreeText({ concepts }: ColumnProfile): boolean {
+  const isNamed = hasConcept(
+    concepts,
+    "description",
+    "memo",
+    "counterparty",
+    "payer",
+    "payee",
+    "name",
+  );
+  return isNamed && !hasConcept(concepts, "direction", "status", "type");
+}
+
+/** Returns the column whose values say "debit" or "credit". */
+export function pickDirectionColumn(profiles: ColumnProfile[]): ColumnProfile | undefined {
+  const candidates = profiles.filter((profile) => {
+    const { concepts, values } = profile;
+    const isLabelled =
+      concepts.has("direction") || (concepts.has("debit") && concepts.has("credit"));
+    if (isFreeText(profile) || profile.amountRatio > 0) return false;
+    if (getRecognisedRatio(profile, findDirection) < (isLabelled ? 0.5 : 0.8)) return false;
+    // One letter proves nothing: a column of "C" may mean "cleared".
+    const texts = [...new Set(values.map(String))];
+    const isCoded = texts.every(({ length }) => length === 1);
+    const isOneSided = new Set(texts.map(findDirection).filter(Boolean)).size === 1;
+    if (!isCoded || !isOneSided) return true;
+    return texts.length === 1 && (isLabelled || concepts.has("type"));
+  });
+  return findBest(candidates, (profile) => {
+    return getRecognisedRatio(profile, findDirection) + (profile.concepts.has("direction") ? 1 : 0);
+  });
+}
+
+/** Returns the column whose values say "pending" or "completed", or that is headed so. */
+export function pickStatusColumn(profiles: ColumnProfile[]): ColumnProfile | undefined {
+  const isStatus = (text: string) =>
+    text.split(" ").length <= MAX_STATUS_WORD_COUNT && findStatus(text);
+  const getScore = (profile: ColumnProfile) =>
+    getRecognisedRatio(profile, isStatus) + (profile.concepts.has("status") ? 0.8 : 0);
+  const candidates = profiles.filter((profile) => {
+    const isOther =
+      isFreeText(profile) || (profile.concepts.has("unrelated") && !profile.concepts.has("status"));
+    return !isOther && profile.dateRatio === 0 && getScore(profile) >= 0.8;
+  });
+  return findBest(candidates, getScore);
+}
+
+/** Returns the currency column of the mapped amount, and not that of an original amount. */
+export function pickCurrencyColumn(
+  profiles: ColumnProfile[],
+  moneyProfiles: ColumnProfile[],
+  mapping: ColumnMapping,
+  accountCurrency: string,
+): ColumnProfile | undefined {
+  const mappedColumns = [mapping.amountColumn, mapping.debitColumn, mapping.creditColumn];
+  const mapped = moneyProfiles.filter(({ index }) => mappedColumns.includes(index));
+  if (mapped.some(({ label }) => findLabelCurrency(label, accountCurrency))) return undefined;
+  const amounts = moneyProfiles.filter(
+    (profile) =>
+      mapped.includes(profile) || hasConcept(profile.concepts, "amount", "original", "billed"),
+  );
+  const candidates = profiles.filter((profile) => {
+    const isLabelled = hasConcept(profile.concepts, "currency", "billed");
+    const isCurrency = (text: string) =>
+      isLabelled
+        ? listCurrencyCodes(text).length > 0
+        : /^(?:[A-Z]{3}|\p{Sc})$/u.test(text) && listCurrencyCodes(text).length > 0;
+    if (
+      profile.concepts.has("original") ||
+      getRecognisedRatio(profile, isCurrency) < (isLabelled ? 0.5 : 1)
+    )
+      return false;
+    if (!isLabelled && (profile.concepts.size > 0 || profile.fillRatio < 0.9)) return false;
+    // A currency follows its amount more often than it leads it.
+    const nearest = findBest(amounts, ({ index }) => -Math.abs(profile.index - index - 0.25));
+    return profile.concepts.has("billed") || mapped.some((amount) => amount === nearest);
+  });
+  return findBest(candidates, ({ concepts, fillRatio, index }) => {
+    const distance = Math.abs(index - (mapped[0]?.index ?? 0));
+    return (concepts.has("billed") ? 1 : 0) + fillRatio - distance / 100;
+  });
+}

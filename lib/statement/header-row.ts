@@ -1,0 +1,91 @@
+import { groupBy } from "@/lib/collections";
+import { countFilledCells, isLabelRow, isTransactionLike } from "./cell-kinds";
+import { countMatches, findBest } from "./scoring";
+import { getCellText, type StatementTable, type TableRow } from "./statement-table";
+import { findHeaderConcepts, hasConcept } from "./vocabulary/header-concepts";
+
+export const HEADER_SEARCH_ROW_COUNT = 120;
+
+/** Several steps of one import ask for the header row, and a table never changes. */
+const headerRowIndexes = new WeakMap<StatementTable, number | null>();
+
+/** Returns the index of the header, or of its lower row if it has two; null if there is none. */
+export function findHeaderRowIndex(table: StatementTable): number | null {
+  if (!headerRowIndexes.has(table)) {
+    const rows = table.rows.slice(0, HEADER_SEARCH_ROW_COUNT);
+    const transactionFlags = rows.map(isTransactionLike);
+    const index = findByWords(table, transactionFlags) ?? findByPosition(rows, transactionFlags);
+    headerRowIndexes.set(table, index);
+  }
+  return headerRowIndexes.get(table) ?? null;
+}
+
+export function getDataRows(table: StatementTable, headerRowIndex: number | null): TableRow[] {
+  return table.rows.slice((headerRowIndex ?? -1) + 1);
+}
+
+/** Returns the heading of each column, joined with the row above where the header has two rows. */
+export function getHeaderLabels(table: StatementTable, headerRowIndex: number | null): string[] {
+  const row = table.rows[headerRowIndex ?? -1];
+  if (headerRowIndex === null || row === undefined) return [];
+  const labels = row.cells.map(String);
+  const upperRow = table.rows[headerRowIndex - 1];
+  if (!isLabelRow(upperRow) || !isUpperHeader(upperRow.cells.map(String), labels)) return labels;
+  return Array.from({ length: Math.max(labels.length, upperRow.cells.length) }, (_, index) =>
+    `${getCellText(upperRow, index)} ${getCellText(row, index)}`.trim(),
+  );
+}
+
+/** An upper row belongs to the header when it fills its gaps or tells equal headings apart. */
+function isUpperHeader(upperLabels: string[], labels: string[]): boolean {
+  if (upperLabels.findLastIndex(Boolean) < 2 || countKnownLabels(upperLabels) < 2) return false;
+  return upperLabels.some((upperLabel, index) => {
+    const label = labels[index] ?? "";
+    return upperLabel !== "" && (label === "" || labels.indexOf(label) !== index);
+  });
+}
+
+function countKnownLabels(labels: string[]): number {
+  return countMatches(labels, (label) => findHeaderConcepts(label).size > 0);
+}
+
+function namesDateAndMoney(labels: string[]): boolean {
+  const conceptSets = labels.map(findHeaderConcepts);
+  const dateIndex = conceptSets.findIndex((concepts) =>
+    hasConcept(concepts, "date", "secondaryDate"),
+  );
+  const isMoneyLabel = conceptSets.map((concepts) =>
+    hasConcept(concepts, "amount", "debit", "credit", "billed"),
+  );
+  return dateIndex >= 0 && isMoneyLabel.some((isMoney, index) => isMoney && index !== dateIndex);
+}
+
+/** Summary tables have headers too, so the header with the most transactions under it wins. */
+function findByWords(table: StatementTable, transactionFlags: boolean[]): number | undefined {
+  const indexes = [...transactionFlags.keys()].filter(
+    (index) => isLabelRow(table.rows[index]) && namesDateAndMoney(getHeaderLabels(table, index)),
+  );
+  const sections = indexes.map((index, position) => ({
+    index,
+    labels: getHeaderLabels(table, index),
+    rowCount: countMatches(transactionFlags.slice(index, indexes[position + 1]), Boolean),
+  }));
+  const repeats = groupBy(sections, ({ index }) => table.rows[index]?.cells.filter(Boolean).join());
+  const bestRepeat = findBest([...repeats.values()], (group) =>
+    group.reduce((score, { rowCount }) => score + rowCount, (group[0]?.labels.length ?? 0) / 1000),
+  );
+  return bestRepeat?.[0]?.index;
+}
+
+/** Without known words, the header is a full row of text directly above the first transaction. */
+function findByPosition(rows: TableRow[], transactionFlags: boolean[]): number | null {
+  const index = rows.findIndex((row, rowIndex) => {
+    const nextRow = rows[rowIndex + 1];
+    if (!nextRow || !transactionFlags[rowIndex + 1] || !isLabelRow(row)) return false;
+    return countFilledCells(row) >= countFilledCells(nextRow) - 1 && countFilledCells(row) > 2;
+  });
+  const isAboveMostRows =
+    countMatches(transactionFlags.slice(0, index), Boolean) * 2 <=
+    countMatches(transactionFlags.slice(index), Boolean);
+  return index >= 0 && isAboveMostRows ? index : null;
+}

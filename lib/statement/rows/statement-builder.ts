@@ -1,0 +1,123 @@
+import { groupBy } from "@/lib/collections";
+import { getCurrencyDecimals } from "@/lib/money/currencies";
+import { isTransactionLike } from "../cell-kinds";
+import type { ColumnMapping } from "../column-mapping";
+import { parseAmount } from "../parse-amount";
+import type { ParsedStatement, SkipReason } from "../parsed-statement";
+import { countMatches, findBest } from "../scoring";
+import {
+  formatRowText,
+  getCell,
+  getCellText,
+  type StatementTable,
+  type TableRow,
+} from "../statement-table";
+import { type BalanceEntry, checkBalance } from "./check-balance";
+import { joinDescription } from "./read-description";
+import { createRowReader, type RowEntry } from "./read-row";
+import { findAmountsByBalance } from "./sign-by-balance";
+import { findDeclaredCurrency } from "./statement-currency";
+
+type StatementBuilder = {
+  addRow: (row: TableRow) => void;
+  /** The rows that take part in the running balance, zero amounts included. */
+  entries: RowEntry[];
+  build: () => ParsedStatement;
+};
+
+/** Collects rows in file order, and applies what depends on a row's neighbours. */
+export function createStatementBuilder(
+  table: StatementTable,
+  mapping: ColumnMapping,
+  accountCurrency: string,
+): StatementBuilder {
+  const readRow = createRowReader(table, mapping, accountCurrency);
+  const entries: RowEntry[] = [];
+  const balanceLines: BalanceEntry[] = [];
+  const errors: ParsedStatement["errors"] = [];
+  const skipped: ParsedStatement["skipped"] = [];
+  let continuedEntry: RowEntry | null = null;
+  const skipRow = (row: TableRow, reason: SkipReason) =>
+    skipped.push({ lineNumber: row.lineNumber, text: formatRowText(row), reason });
+
+  for (const row of table.rows.slice(0, mapping.headerRowIndex ?? 0)) {
+    if (isTransactionLike(row) && row.cells.filter(Boolean).length > 2)
+      skipRow(row, "above_header");
+  }
+
+  function addRow(row: TableRow): void {
+    const outcome = readRow(row);
+    const previousEntry = continuedEntry;
+    continuedEntry = null;
+    if ("errorReason" in outcome) {
+      errors.push({
+        lineNumber: row.lineNumber,
+        text: formatRowText(row),
+        reason: outcome.errorReason,
+      });
+    } else if (!("skipReason" in outcome)) {
+      entries.push(outcome);
+      if (outcome.amountMinor === 0) skipRow(row, "zero_amount");
+      else continuedEntry = outcome;
+    } else if (outcome.skipReason === "continuation" && previousEntry) {
+      const parts = mapping.descriptionColumns.map((column) => getCellText(row, column));
+      previousEntry.description = joinDescription([previousEntry.description, ...parts]);
+      continuedEntry = previousEntry;
+      skipRow(row, "continuation");
+    } else {
+      if (outcome.skipReason === "balance_line")
+        balanceLines.push(readBalanceLine(row, mapping, accountCurrency));
+      skipRow(row, outcome.skipReason === "continuation" ? "note" : outcome.skipReason);
+    }
+  }
+
+  function build(): ParsedStatement {
+    if (mapping.directionColumn !== null && mapping.directionColumn === mapping.balanceColumn) {
+      applyBalanceSigns(entries, balanceLines);
+    }
+    return {
+      rows: entries
+        .filter(({ amountMinor }) => amountMinor !== 0)
+        .map(({ lineNumber, date, description, amountMinor, currency }) => ({
+          lineNumber,
+          date,
+          description,
+          amountMinor,
+          currency,
+        })),
+      errors,
+      skipped,
+      balanceCheck: mapping.balanceColumn === null ? { status: "absent" } : checkBalance(entries),
+      statementCurrency:
+        findCommonCurrency(entries) ?? findDeclaredCurrency(table, mapping, accountCurrency),
+    };
+  }
+
+  return { addRow, entries, build };
+}
+
+function readBalanceLine(row: TableRow, mapping: ColumnMapping, currency: string): BalanceEntry {
+  const cell = getCell(row, mapping.balanceColumn);
+  const balanceMinor = parseAmount(cell, mapping.decimalSeparator, getCurrencyDecimals(currency));
+  return { lineNumber: row.lineNumber, amountMinor: 0, balanceMinor, currency };
+}
+
+/** An opening balance line gives the first transaction a balance to be compared with. */
+function applyBalanceSigns(entries: RowEntry[], balanceLines: BalanceEntry[]): void {
+  const lines = [...entries, ...balanceLines].sort(
+    (left, right) => left.lineNumber - right.lineNumber,
+  );
+  const amountsByLine = findAmountsByBalance(lines);
+  for (const entry of entries)
+    entry.amountMinor = amountsByLine.get(entry.lineNumber) ?? entry.amountMinor;
+}
+
+function findCommonCurrency(entries: RowEntry[]): string | null {
+  const groups = groupBy(
+    entries.filter((entry) => entry.isCurrencyNamed),
+    (entry) => entry.currency,
+  );
+  const [currency, group = []] = findBest([...groups], ([, { length }]) => length) ?? [];
+  const unnamedCount = countMatches(entries, (entry) => !entry.isCurrencyNamed);
+  return currency && group.length >= unnamedCount ? currency : null;
+}
