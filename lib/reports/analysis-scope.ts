@@ -1,0 +1,79 @@
+import { CHART_MONTH_COUNT, getWindowEndMonth } from "@/lib/analysis/chart-window";
+import type { ComparisonKind } from "@/lib/analysis/comparison";
+import { type CoveredAccount, getCutoffDay } from "@/lib/analysis/coverage";
+import type { MonthlyTotal } from "@/lib/analysis/monthly-total";
+import { getEnclosingRange } from "@/lib/dates/iso-date";
+import { getMonthRange, type IsoMonth, listMonths } from "@/lib/dates/iso-month";
+import { listAccounts } from "@/lib/db/accounts";
+import type { AmountSql } from "@/lib/db/amount-sql";
+import type { Session } from "@/lib/db/database";
+import { listMonthlyTotals, listMonthsWithData } from "@/lib/db/spending-totals";
+import type { TransactionFilter } from "@/lib/db/transaction-filter";
+
+/** What the user chose on an analysis screen. Anything missing or out of date gets a default. */
+export type AnalysisSelection = { month?: IsoMonth; accountId?: string; windowEndMonth?: IsoMonth };
+
+/** A selection resolved against the stored data. */
+export type AnalysisScope = {
+  month: IsoMonth;
+  accountId: string | undefined;
+  windowEndMonth: IsoMonth;
+  /** The months of the bar chart, oldest first. */
+  chartMonths: IsoMonth[];
+  /** Newest first. */
+  monthsWithData: IsoMonth[];
+  /** The selected account, or all that have transactions. */
+  accounts: CoveredAccount[];
+};
+
+/** Returns null when no transaction is stored. */
+export async function loadAnalysisScope(
+  session: Session,
+  selection: AnalysisSelection,
+): Promise<AnalysisScope | null> {
+  const coveredAccounts = (await listAccounts(session)).flatMap(({ id, name, coverage }) =>
+    coverage ? [{ id, name, coverage }] : [],
+  );
+  const selectedAccount = coveredAccounts.find(({ id }) => id === selection.accountId);
+  const monthsWithData = await listMonthsWithData(session, selectedAccount?.id);
+  const [latestMonth] = monthsWithData;
+  if (!latestMonth) return null;
+
+  const limitToData = (month = latestMonth): IsoMonth =>
+    month > latestMonth ? latestMonth : month;
+  const month = limitToData(selection.month);
+  const windowEndMonth = getWindowEndMonth(limitToData(selection.windowEndMonth), month);
+  return {
+    month,
+    accountId: selectedAccount?.id,
+    windowEndMonth,
+    chartMonths: listMonths(windowEndMonth, CHART_MONTH_COUNT),
+    monthsWithData,
+    accounts: selectedAccount ? [selectedAccount] : coveredAccounts,
+  };
+}
+
+/** Returns the filter for the `monthCount` months that end with the selected one. */
+export function getPeriodFilter(scope: AnalysisScope, monthCount = 1): TransactionFilter {
+  return { accountId: scope.accountId, ...getMonthRange(scope.month, monthCount) };
+}
+
+/** Loads the totals of the chart's months and of every month that a comparison of `kind` needs. */
+export function loadScopeTotals(
+  session: Session,
+  amounts: AmountSql,
+  scope: AnalysisScope,
+  kind: ComparisonKind,
+  categoryId?: string,
+): Promise<MonthlyTotal[]> {
+  const comparedRange = getMonthRange(scope.month, kind.monthCount * (kind.maxPeriodCount + 1));
+  const chartRange = getMonthRange(scope.windowEndMonth, CHART_MONTH_COUNT);
+  const range = getEnclosingRange([...Object.values(comparedRange), ...Object.values(chartRange)]);
+  const cutoffDays = new Map<string, number>();
+  for (const { id, coverage } of scope.accounts) {
+    const cutoffDay = getCutoffDay(coverage, scope.month);
+    if (cutoffDay !== null) cutoffDays.set(id, cutoffDay);
+  }
+  const filter = { accountId: scope.accountId, categoryId, ...range };
+  return listMonthlyTotals(session, amounts, filter, cutoffDays);
+}
