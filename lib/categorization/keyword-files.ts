@@ -1,4 +1,5 @@
 import chains from "@/locales/keywords/global/chains.json";
+import merchantCategoryCodes from "@/locales/keywords/global/merchant-category-codes.json";
 import onlineServices from "@/locales/keywords/global/online-services.json";
 import ar from "@/locales/keywords/languages/ar.json";
 import cs from "@/locales/keywords/languages/cs.json";
@@ -59,6 +60,7 @@ export type KeywordFile = {
 
 export const KEYWORD_FILES: KeywordFile[] = [
   chains,
+  merchantCategoryCodes,
   onlineServices,
   ar,
   cs,

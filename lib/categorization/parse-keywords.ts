@@ -17,11 +17,13 @@ const UNSPACED_START_PATTERN = /^[\u0e00-\u0e7f\u3040-\u9fff\uac00-\ud7af]/;
 const UNSPACED_END_PATTERN = /[\u0e00-\u0e7f\u3040-\u9fff\uac00-\ud7af]$/;
 // A shorter phrase can be an unrelated word once its spaces are gone ("car go", "the gym").
 const MINIMUM_JOINED_LENGTH = 7;
+// A shorter keyword can be the start of an unrelated word ("transit", "transition").
+const MINIMUM_OPEN_ENDED_LENGTH = 8;
 
 /** Returns the keywords of `files` that apply to an account in `accountCurrency`. */
 export function parseKeywords(files: KeywordFile[], accountCurrency: string): Keyword[] {
   return files.flatMap((file) => [
-    ...parseLists(file.keywords, "strong"),
+    ...parseLists(file.keywords, "strong").flatMap(addOpenEndedVariant),
     ...parseLists(file.currencies?.includes(accountCurrency) ? file.localKeywords : {}, "local"),
     ...parseLists(file.weakKeywords, "weak"),
   ]);
@@ -38,6 +40,15 @@ function parseLists(lists: KeywordLists | undefined, strength: KeywordStrength):
       })),
     ),
   );
+}
+
+/** Fixed-width fields join a name to the city after it, as in "CARREFOURLYON". */
+function addOpenEndedVariant(keyword: Keyword): Keyword[] {
+  const lastWord = keyword.searchText.trimEnd().split(" ").at(-1) ?? "";
+  const isLong =
+    keyword.searchText.trim().length >= MINIMUM_OPEN_ENDED_LENGTH && lastWord.length > 3;
+  if (!isLong || !keyword.searchText.endsWith(" ")) return [keyword];
+  return [keyword, { ...keyword, searchText: keyword.searchText.trimEnd(), strength: "weak" }];
 }
 
 /** Returns the search text of `entry` and, for a phrase, the run-together spelling too. */

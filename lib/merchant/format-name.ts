@@ -1,9 +1,10 @@
 import type { Token } from "./tokenize-description";
 
 const KEPT_SEPARATORS = new Set(["&", " & ", "-", "+", " + "]);
-const INITIALS_PATTERN = /^(?!st$|mr$|mrs$|dr$)[b-df-hj-np-tv-xz]{1,5}$/;
-// The first letter, and the letter after the apostrophe of O'Neil or L'Atelier.
-const CAPITAL_PATTERN = /^(?:[dlo]['’])?./u;
+const TITLE_PATTERN = /^(?:st|rd|mr|mrs|ms|dr)$/;
+const INITIALS_PATTERN = /^[b-df-hj-np-tv-xz]{1,5}$|[&.]/i;
+// The first letter of each word, and the letter after the apostrophe of O'Neil or L'Atelier.
+const CAPITAL_PATTERN = /(?:^| )(?:[dlo]['’])?./gu;
 
 /** Joins `tokens` into a readable name, in title case unless the bank wrote mixed case. */
 export function formatName(tokens: Token[]): string {
@@ -16,15 +17,17 @@ export function formatName(tokens: Token[]): string {
 }
 
 function formatToken({ kind, text, folded }: Token, isFirst: boolean): string {
-  if (kind === "name") return text;
-  if (INITIALS_PATTERN.test(folded)) return text.toUpperCase();
+  const upperCase = text.toUpperCase();
+  const isMixedCase = text !== upperCase && text !== text.toLowerCase();
+  if (kind === "name" || isMixedCase) return text;
 
-  // Lower-casing the Turkish İ leaves a combining dot.
-  const lowerCase = text.toLowerCase().replaceAll("i\u0307", "i");
-  if (text !== lowerCase && text !== text.toUpperCase()) return text;
-  if (kind === "connector" && !isFirst) return lowerCase;
-  if (kind === "word" && folded.length <= 2 && !/^(?:st|mr|dr)$/.test(folded)) return text;
+  // Lower-casing the Turkish İ would leave a combining dot.
+  const lowerCase = text.replaceAll("İ", "i").toLowerCase();
+  if (kind === "connector" && !isFirst && folded.length > 1) return lowerCase;
 
-  const capitalLength = CAPITAL_PATTERN.exec(lowerCase)?.[0].length ?? 0;
-  return text.slice(0, capitalLength).toUpperCase() + lowerCase.slice(capitalLength);
+  const isInitials = INITIALS_PATTERN.test(text) || (kind === "word" && folded.length <= 2);
+  if (isInitials && !TITLE_PATTERN.test(folded)) return upperCase;
+  return lowerCase.replace(CAPITAL_PATTERN, (letters, offset: number) =>
+    upperCase.slice(offset, offset + letters.length),
+  );
 }

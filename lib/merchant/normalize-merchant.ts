@@ -20,7 +20,9 @@ export function normalizeMerchant(description: string): Merchant {
   if (tokens.length === 0) return UNNAMED_MERCHANT;
 
   const name = selectName(tokens);
-  const wording = tokens.filter((token) => isWording(token) || name.includes(token));
+  const wording = tokens.filter(
+    (token, index) => isWording(token, tokens[index - 1]) || name.includes(token),
+  );
   // Without a name the channel wording stands in, and without that the numbers do.
   const fallback = wording.length > 0 ? wording : tokens;
   const keyTokens = name.length > 0 ? name : fallback.slice(0, MAXIMUM_TOKEN_COUNT);
@@ -31,7 +33,9 @@ export function normalizeMerchant(description: string): Merchant {
   };
 }
 
-function isWording({ kind }: Token): boolean {
+function isWording({ kind }: Token, previous: Token | undefined): boolean {
+  // A merchant category code is the one number that says what a merchant sells.
+  if (previous?.folded === "mcc") return true;
   return kind !== "reference" && kind !== "figure" && kind !== "month";
 }
 

@@ -1,4 +1,4 @@
-import { isPrefixKind, type Token } from "./tokenize-description";
+import type { Token } from "./tokenize-description";
 import { LOCATION_CODES } from "./vocabulary";
 
 export const MAXIMUM_TOKEN_COUNT = 3;
@@ -8,37 +8,60 @@ const FIELD_SEPARATOR_PATTERN = /[,;:|/\\(·•\n\t>]|\s-|-\s|\s\s/;
 /** Returns the tokens that name the merchant, or none when `tokens` is only channel wording. */
 export function selectName(tokens: Token[]): Token[] {
   const name: Token[] = [];
-  for (let index = findNameStart(tokens); name.length < MAXIMUM_TOKEN_COUNT; index++) {
-    const token = tokens[index];
-    if (!token || isNameEnd(name, token, tokens[index + 1])) break;
-    if (!isPrefixKind(token.kind)) name.push(token);
-    if (token.kind === "address") break;
+  let index = findNameStart(tokens, 0);
+  for (let token = tokens[index]; token; token = tokens[index]) {
+    if (name.length === MAXIMUM_TOKEN_COUNT || isNameEnd(name, token, tokens, index)) break;
+    if (!isNoise(token)) name.push(token);
+    // In "<unlisted word> PAYMENT TO 1234 TESCO" the merchant is still to come.
+    const isNameAhead = token.kind === "channel" && tokens[index + 1]?.kind === "connector";
+    index = isNameAhead ? findNameStart(tokens, index) : index + 1;
   }
   while (name.length > 1 && name.at(-1)?.kind === "connector") name.pop();
   return name;
 }
 
-function findNameStart(tokens: Token[]): number {
-  const start = tokens.findIndex((token, index) => !isPrefix(token, tokens, index));
-  return start === -1 ? tokens.length : start;
+/** Whether `token` is never part of a name. */
+function isNoise(token: Token | undefined): boolean {
+  const kind = token?.kind;
+  return kind === "channel" || kind === "label" || kind === "reference" || kind === "figure";
 }
 
-function isPrefix(token: Token, tokens: Token[], index: number): boolean {
-  if (token.kind === "connector") return index > 0;
-  if (token.kind !== "month") return isPrefixKind(token.kind);
-  // May, Jan and Marco also start names, so a month needs a day, a year or a billing word.
+function findNameStart(tokens: Token[], startIndex: number): number {
+  let index = startIndex;
+  while (isPrefix(tokens, index)) index++;
+  return index;
+}
+
+function isPrefix(tokens: Token[], index: number): boolean {
+  const token = tokens[index];
   const previous = tokens[index - 1];
   const next = tokens[index + 1];
-  const isAfterDay = previous?.kind === "reference" && previous.folded.length <= 2;
-  return isAfterDay || next?.kind === "billing" || (next !== undefined && isPrefixKind(next.kind));
+  switch (token?.kind) {
+    case "connector":
+      return previous !== undefined;
+    case "article":
+      return previous !== undefined && isNoise(next);
+    case "month": {
+      // May, Jan and Marco also start names, so a month needs a day, a year or a billing word.
+      const isAfterDay = previous?.kind === "reference" && previous.folded.length <= 2;
+      return isAfterDay || next?.kind === "billing" || isNoise(next);
+    }
+    default:
+      return isNoise(token);
+  }
 }
 
-function isNameEnd(name: Token[], token: Token, next: Token | undefined): boolean {
+function isNameEnd(name: Token[], token: Token, tokens: Token[], index: number): boolean {
   if (isIncomplete(name, token)) return false;
 
   // A single word before channel wording or punctuation may be channel wording that no list has.
-  const isFieldStart = token.kind === "channel" || FIELD_SEPARATOR_PATTERN.test(token.separator);
-  if (isFieldStart && (name.length > 1 || name[0]?.kind === "name")) return true;
+  const isNameCertain = name.length > 1 || name[0]?.kind === "name";
+  if (
+    isNameCertain &&
+    (token.kind === "channel" || FIELD_SEPARATOR_PATTERN.test(token.separator))
+  ) {
+    return true;
+  }
 
   switch (token.kind) {
     case "reference":
@@ -49,20 +72,25 @@ function isNameEnd(name: Token[], token: Token, next: Token | undefined): boolea
       return true;
     case "city":
       return name.at(-1)?.kind !== "connector";
-    case "address":
-      return token.separator !== "." && name.some(({ folded }) => folded === token.folded);
     default:
-      return LOCATION_CODES.has(token.folded) && isLocationEnd(next);
+      return isTrailingLocation(tokens, index);
   }
 }
 
 /** Whether ending `name` before `token` would give one key to many: "Hotel", "Café de". */
 function isIncomplete(name: Token[], token: Token): boolean {
-  if (!name.every(({ kind }) => kind === "generic" || kind === "connector")) return false;
+  const isGeneric = name.every(
+    ({ kind }) => kind === "generic" || kind === "article" || kind === "connector",
+  );
+  if (!isGeneric) return false;
   const isProperNoun = token.kind === "month" || token.kind === "city";
-  return name.length <= 1 || name.at(-1)?.kind === "connector" || isProperNoun;
+  return name.length <= 1 || name.at(-1)?.kind !== "generic" || isProperNoun;
 }
 
-function isLocationEnd(next: Token | undefined): boolean {
-  return !next || isPrefixKind(next.kind) || LOCATION_CODES.has(next.folded);
+/** Whether only state and country codes stand between `index` and the end of the field. */
+function isTrailingLocation(tokens: Token[], index: number): boolean {
+  let endIndex = index;
+  while (LOCATION_CODES.has(tokens[endIndex]?.folded ?? "")) endIndex++;
+  const next = tokens[endIndex];
+  return endIndex > index && (!next || isNoise(next) || next.kind === "city");
 }

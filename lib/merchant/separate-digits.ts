@@ -1,7 +1,7 @@
 import { splitWords, type Word } from "./split-words";
 import { findPhrase } from "./vocabulary";
 
-const LETTERS_FIRST_PATTERN = /^(\P{N}{2,})(\p{N}+)$/u;
+const LETTERS_FIRST_PATTERN = /^(\P{N}{2,})(\p{N}+|\p{N}{2,}\P{N}{1,3})$/u;
 const DIGITS_FIRST_PATTERN = /^(\p{N}+)(\P{N}{3,})$/u;
 const SHORT_NUMBER_NAME_PATTERN = /^(?:\D\d{1,2}|\D*\d{1,2}\D{1,15})$/;
 const UNPRONOUNCEABLE_PATTERN = /^[^aeiouy\u0080-\uffff]+$|[b-df-hj-np-tv-xz]{5}/;
@@ -10,7 +10,7 @@ const MINIMUM_STEM_LENGTH = 4;
 const MAXIMUM_STORE_NUMBER_LENGTH = 5;
 
 /**
- * Splits a word from the number joined to it ("TESCO1234", "12MAR"). Returns undefined when the
+ * Splits a word from the number joined to it ("TESCO1234", "POS12MAR"). Returns undefined when the
  * letters of `word` look like part of a reference code. `isNameStarted` makes the test stricter,
  * since references mostly follow the name.
  */
@@ -25,7 +25,8 @@ export function separateDigits(word: Word, isNameStarted: boolean): Word[] | und
 
   const kind = findPhrase([letters], 0)?.kind;
   if (!isNameStarted && (kind === "name" || kind === "channel" || kind === "month")) return parts;
-  if (isNameStarted && (!lettersFirst || word.separator.includes("*"))) return undefined;
+  const isStoreNumber = lettersFirst && /\d$/.test(digits.folded) && !word.separator.includes("*");
+  if (isNameStarted && !isStoreNumber) return undefined;
   if (!lettersFirst && isNameWithDigits(word)) return undefined;
   return isStem(letters.folded, digits.text.length) ? parts : undefined;
 }

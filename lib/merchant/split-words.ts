@@ -3,16 +3,19 @@ import { foldText } from "@/lib/text/fold-text";
 export type Word = {
   /** The word as written. */
   text: string;
-  /** `text` without case, accents and apostrophes. */
+  /** `text` without case, accents, apostrophes and the dots between initials. */
   folded: string;
   /** The spaces and punctuation between the previous word and this one. */
   separator: string;
 };
 
-const WORD_PATTERN = /[\p{L}\p{N}][\p{L}\p{M}\p{N}]*(?:['’`]\p{L}+)*/gu;
-// Apostrophes, and the spaces that a few letters decompose into.
-const IGNORED_PATTERN = /['’` ]/g;
+// "S.A.R.L" and "H & M" are one word each.
+const INITIALS =
+  /(?:[A-Za-z](?:\.[A-Za-z]){1,5}|[A-Za-z1]{1,2} ?& ?[A-Za-z1]{1,2})(?![\p{L}\p{N}])/u;
+const LETTERS_AND_DIGITS = /[\p{L}\p{N}][\p{L}\p{M}\p{N}]*(?:['’`]\p{L}+)*/u;
+const WORD_PATTERN = new RegExp(`${INITIALS.source}|${LETTERS_AND_DIGITS.source}`, "gu");
 const PLAIN_WORD_PATTERN = /^\w+$/;
+const IGNORED_PATTERN = /['’`. ]/g;
 
 /** Splits `text` into runs of letters and digits, in any script. */
 export function splitWords(text: string): Word[] {
@@ -37,5 +40,6 @@ export function foldPhrase(text: string): string {
 
 function foldWord(text: string): string {
   if (PLAIN_WORD_PATTERN.test(text)) return text.toLowerCase();
+  // A few letters decompose into nothing but an accent.
   return foldText(text).replace(IGNORED_PATTERN, "") || text;
 }

@@ -12,8 +12,6 @@ import {
 export type TokenKind =
   | PhraseKind
   | "word"
-  /** The word before ".com" or "@". */
-  | "address"
   /** A store number or a reference code. */
   | "reference"
   /** A date, time, amount or card mask. */
@@ -24,19 +22,12 @@ export type Token = Word & { kind: TokenKind };
 const MAXIMUM_DESCRIPTION_LENGTH = 400;
 const UNSPACED_SCRIPT_PATTERN = /[\u0e00-\u0e7f\u3040-\u9fff\uac00-\ud7af\uff00-\uffef]/;
 const UNSPACED_BREAK_PATTERN = new RegExp(
-  `${UNSPACED_WORDING.join("|")}|\\d+(?=${UNSPACED_SCRIPT_PATTERN.source})`,
+  `${UNSPACED_WORDING.join("|")}|\\d{1,20}(?=${UNSPACED_SCRIPT_PATTERN.source})`,
   "g",
 );
 const DIGIT_PATTERN = /\p{N}/u;
-const NUMBER_PATTERN = /^\d+$/;
 const MASK_PATTERN = /^x{3}|^\d*x{2,}\d*$|^x\d{4}$/;
 const FIGURE_SEPARATORS = new Set([".", "/", "-", ":", ","]);
-const PREFIX_KINDS = new Set<TokenKind>(["channel", "label", "reference", "figure"]);
-
-/** Whether a token of `kind` is never part of a merchant's name. */
-export function isPrefixKind(kind: TokenKind): boolean {
-  return PREFIX_KINDS.has(kind);
-}
 
 /** Splits `description` into words and listed phrases, each with its kind. */
 export function tokenizeDescription(description: string): Token[] {
@@ -54,15 +45,16 @@ export function tokenizeDescription(description: string): Token[] {
     }
 
     const kind: TokenKind = hasDigit
-      ? classifyNumber(word, words[index + 1], words[index - 1], isNameStarted)
+      ? classifyNumber(word, words[index - 1], words[index + 1], isNameStarted)
       : classifyWord(word, words[index + 1], phrase);
+    const token = { kind, text: word.text, folded: word.folded, separator: word.separator };
     const wordCount = phrase?.foldedWords.length ?? 1;
-    const token = createToken(kind, word);
-    const isRespelled = phrase !== undefined && (wordCount > 1 || kind === "name");
-    tokens.push(
-      isRespelled ? joinWords(token, words.slice(index, index + wordCount), phrase) : token,
-    );
-    isNameStarted ||= kind === "word" || kind === "name" || kind === "address";
+    if (phrase) {
+      token.text = phrase.spelling ?? joinTexts(words.slice(index, index + wordCount));
+      token.folded = phrase.folded;
+    }
+    tokens.push(token);
+    isNameStarted ||= kind === "word" || kind === "name";
     index += wordCount;
   }
   return tokens;
@@ -75,32 +67,34 @@ function insertWordBreaks(text: string): string {
 }
 
 function classifyWord(word: Word, next: Word | undefined, phrase: Phrase | undefined): TokenKind {
-  if (PROCESSORS.has(word.folded) && next?.separator.includes("*")) return "channel";
-  if (phrase) return phrase.kind;
-  if (MASK_PATTERN.test(word.folded)) return "figure";
-  const isDomain = next?.separator === "." && DOMAIN_SUFFIXES.has(next.folded);
-  return isDomain || next?.separator === "@" ? "address" : "word";
+  if (next?.separator.includes("*") && PROCESSORS.has(word.folded)) return "channel";
+  const isDomainSuffix = word.separator === "." && DOMAIN_SUFFIXES.has(word.folded);
+  if (isDomainSuffix || word.separator === "@") return "label";
+  return phrase?.kind ?? (MASK_PATTERN.test(word.folded) ? "figure" : "word");
 }
 
 function classifyNumber(
   word: Word,
-  next: Word | undefined,
   previous: Word | undefined,
+  next: Word | undefined,
   isNameStarted: boolean,
 ): TokenKind {
   const isJoinedToNumber =
-    (FIGURE_SEPARATORS.has(word.separator) && NUMBER_PATTERN.test(previous?.folded ?? "")) ||
-    (next !== undefined && FIGURE_SEPARATORS.has(next.separator) && /^\d/.test(next.folded));
+    (FIGURE_SEPARATORS.has(word.separator) && startsWithDigit(previous)) ||
+    (FIGURE_SEPARATORS.has(next?.separator ?? "") && startsWithDigit(next));
   const isMask = word.separator.includes("**") || MASK_PATTERN.test(word.folded);
   if (isJoinedToNumber || isMask) return "figure";
-  return !isNameStarted && isNameWithDigits(word) ? "word" : "reference";
+
+  // A short code between channel wording and a date is a terminal or card number.
+  const isTerminalCode = previous !== undefined && word.folded.length <= 3 && startsWithDigit(next);
+  return !isNameStarted && !isTerminalCode && isNameWithDigits(word) ? "word" : "reference";
 }
 
-function createToken(kind: TokenKind, word: Word): Token {
-  return { kind, text: word.text, folded: word.folded, separator: word.separator };
+function startsWithDigit(word: Word | undefined): boolean {
+  const character = word?.folded.charAt(0) ?? "";
+  return character >= "0" && character <= "9";
 }
 
-function joinWords(token: Token, words: Word[], phrase: Phrase): Token {
-  const text = phrase.spelling ?? words.map((word) => word.text).join(" ");
-  return { ...token, text, folded: phrase.foldedWords.join(" ") };
+function joinTexts(words: Word[]): string {
+  return words.map((word) => word.text).join(" ");
 }

@@ -1,4 +1,5 @@
 import { groupBy } from "@/lib/collections";
+import articles from "@/locales/merchant/articles.json";
 import billingWords from "@/locales/merchant/billing-words.json";
 import channels from "@/locales/merchant/channels.json";
 import cities from "@/locales/merchant/cities.json";
@@ -20,6 +21,7 @@ export type PhraseKind =
   | "channel"
   | "label"
   | "connector"
+  | "article"
   | "generic"
   | "month"
   | "billing"
@@ -28,6 +30,7 @@ export type PhraseKind =
 
 export type Phrase = {
   kind: PhraseKind;
+  folded: string;
   foldedWords: string[];
   /** The usual spelling, for a phrase of kind "name". */
   spelling?: string;
@@ -40,7 +43,7 @@ function foldList(list: WordList): string[] {
 }
 
 function createPhrases(kind: PhraseKind, list: WordList): Phrase[] {
-  return foldList(list).map((text) => ({ kind, foldedWords: text.split(" ") }));
+  return foldList(list).map((folded) => ({ kind, folded, foldedWords: folded.split(" ") }));
 }
 
 // Of two equal phrases the earlier one wins.
@@ -51,6 +54,7 @@ const PHRASES = [
   ...createPhrases("channel", channels),
   ...createPhrases("label", [...referenceLabels, ...legalPrefixes, ...unspacedWording]),
   ...createPhrases("connector", connectors),
+  ...createPhrases("article", articles),
   ...createPhrases("generic", genericWords),
   ...createPhrases("month", months),
   ...createPhrases("billing", billingWords),
