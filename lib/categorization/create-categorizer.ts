@@ -4,6 +4,8 @@ import { KEYWORD_FILES } from "./keyword-files";
 import { learnCategories, type ManualAssignment } from "./learn-categories";
 import { createKeywordMatcher } from "./match-keyword";
 import { type CategoryRulePattern, createRuleMatcher } from "./match-rule";
+import { parseKeywords } from "./parse-keywords";
+import { createKeywordSearch } from "./search-keywords";
 import type { CategoryKey, CategorySource } from "./system-categories";
 
 export type CategorySuggestion = {
@@ -20,6 +22,11 @@ type CategorizerOptions = {
   accountCurrency: string;
 };
 
+// Indexing the keywords costs more than categorising a typical statement, so the index is kept.
+const getKeywordSearch = memoize((accountCurrency: string) =>
+  createKeywordSearch(parseKeywords(KEYWORD_FILES, accountCurrency)),
+);
+
 /** Returns a function that suggests a category: user rule, learned, keyword, Uncategorised. */
 export function createCategorizer({
   rules,
@@ -33,7 +40,7 @@ export function createCategorizer({
   }
   const matchRule = memoize(createRuleMatcher(rules));
   const learnedCategoryIds = learnCategories(manualAssignments);
-  const matchKeyword = createKeywordMatcher(KEYWORD_FILES, accountCurrency);
+  const matchKeyword = createKeywordMatcher(getKeywordSearch(accountCurrency));
 
   return (merchant, amountMinor) => {
     const { normalizedMerchant } = merchant;

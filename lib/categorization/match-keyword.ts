@@ -1,8 +1,7 @@
 import { memoize } from "@/lib/collections";
 import type { Merchant } from "@/lib/merchant/normalize-merchant";
-import type { KeywordFile } from "./keyword-files";
-import { type Keyword, parseKeywords } from "./parse-keywords";
-import { createKeywordSearch, type KeywordMatch } from "./search-keywords";
+import type { Keyword } from "./parse-keywords";
+import type { KeywordMatch, KeywordSearch } from "./search-keywords";
 import type { CategoryKey } from "./system-categories";
 
 /** Bank operations, best first. They outrank a merchant that the description also names. */
@@ -10,10 +9,8 @@ const OPERATION_KEYS: CategoryKey[] = ["income", "fees", "cash"];
 
 /** Returns a function that gives the category of the best keyword in a merchant's wording. */
 export function createKeywordMatcher(
-  files: KeywordFile[],
-  accountCurrency: string,
+  searchKeywords: KeywordSearch,
 ): (merchant: Merchant, amountMinor: number) => CategoryKey {
-  const searchKeywords = createKeywordSearch(parseKeywords(files, accountCurrency));
   const rankKeywords = memoize((keywordText: string) => {
     const matches = searchKeywords(keywordText);
     const outgoingMatches = matches.filter(({ keyword }) => keyword.categoryKey !== "income");

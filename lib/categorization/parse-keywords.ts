@@ -2,7 +2,7 @@ import { foldPhrase } from "@/lib/merchant/split-words";
 import type { KeywordFile, KeywordLists } from "./keyword-files";
 import { type CategoryKey, SYSTEM_CATEGORIES } from "./system-categories";
 
-export type KeywordStrength = "strong" | "local" | "weak";
+type KeywordStrength = "strong" | "local" | "weak";
 
 export type Keyword = {
   /** The folded text to find, with a space at each end that must be a word boundary. */
@@ -15,48 +15,55 @@ export type Keyword = {
 
 const UNSPACED_START_PATTERN = /^[\u0e00-\u0e7f\u3040-\u9fff\uac00-\ud7af]/;
 const UNSPACED_END_PATTERN = /[\u0e00-\u0e7f\u3040-\u9fff\uac00-\ud7af]$/;
-// A shorter phrase can be an unrelated word once its spaces are gone ("car go", "the gym").
+// A shorter phrase can be an unrelated word once its spaces are gone ("car go").
 const MINIMUM_JOINED_LENGTH = 7;
 // A shorter keyword can be the start of an unrelated word ("transit", "transition").
 const MINIMUM_OPEN_ENDED_LENGTH = 8;
+const MINIMUM_OPEN_ENDED_WORD_LENGTH = 4;
 
 /** Returns the keywords of `files` that apply to an account in `accountCurrency`. */
 export function parseKeywords(files: KeywordFile[], accountCurrency: string): Keyword[] {
-  return files.flatMap((file) => [
-    ...parseLists(file.keywords, "strong").flatMap(addOpenEndedVariant),
-    ...parseLists(file.currencies?.includes(accountCurrency) ? file.localKeywords : {}, "local"),
-    ...parseLists(file.weakKeywords, "weak"),
-  ]);
+  const keywords: Keyword[] = [];
+  const addLists = (lists: KeywordLists | undefined, strength: KeywordStrength) => {
+    for (const { key } of SYSTEM_CATEGORIES) {
+      for (const entry of lists?.[key] ?? []) keywords.push(...parseEntry(entry, key, strength));
+    }
+  };
+  for (const file of files) {
+    addLists(file.keywords, "strong");
+    if (file.currencies?.includes(accountCurrency)) addLists(file.localKeywords, "local");
+    addLists(file.weakKeywords, "weak");
+  }
+  return keywords;
 }
 
-function parseLists(lists: KeywordLists | undefined, strength: KeywordStrength): Keyword[] {
-  return SYSTEM_CATEGORIES.flatMap(({ key: categoryKey }) =>
-    (lists?.[categoryKey] ?? []).flatMap((entry) =>
-      listSearchTexts(entry).map((searchText) => ({
-        searchText,
-        categoryKey,
-        strength,
-        isAnchored: entry.startsWith("^"),
-      })),
-    ),
-  );
-}
-
-/** Fixed-width fields join a name to the city after it, as in "CARREFOURLYON". */
-function addOpenEndedVariant(keyword: Keyword): Keyword[] {
-  const lastWord = keyword.searchText.trimEnd().split(" ").at(-1) ?? "";
-  const isLong =
-    keyword.searchText.trim().length >= MINIMUM_OPEN_ENDED_LENGTH && lastWord.length > 3;
-  if (!isLong || !keyword.searchText.endsWith(" ")) return [keyword];
-  return [keyword, { ...keyword, searchText: keyword.searchText.trimEnd(), strength: "weak" }];
-}
-
-/** Returns the search text of `entry` and, for a phrase, the run-together spelling too. */
-function listSearchTexts(entry: string): string[] {
+/** Returns the keyword of `entry`, and the run-together spellings in which banks print it. */
+function parseEntry(entry: string, categoryKey: CategoryKey, strength: KeywordStrength): Keyword[] {
   const phrase = foldPhrase(entry);
+  const isAnchored = entry.startsWith("^");
   const start = entry.startsWith("*") || UNSPACED_START_PATTERN.test(phrase) ? "" : " ";
   const end = entry.endsWith("*") || UNSPACED_END_PATTERN.test(phrase) ? "" : " ";
+
+  const keywords: Keyword[] = [];
+  for (const spelling of listSpellings(phrase)) {
+    keywords.push({ searchText: start + spelling + end, categoryKey, strength, isAnchored });
+    // Fixed-width fields join a name to the city after it, as in "CARREFOURLYON".
+    if (strength === "strong" && end !== "" && isDistinctive(spelling)) {
+      keywords.push({ searchText: start + spelling, categoryKey, strength: "weak", isAnchored });
+    }
+  }
+  return keywords;
+}
+
+function listSpellings(phrase: string): string[] {
+  if (!phrase.includes(" ")) return [phrase];
   const joined = phrase.replaceAll(" ", "");
-  const hasJoinedSpelling = joined !== phrase && joined.length >= MINIMUM_JOINED_LENGTH;
-  return (hasJoinedSpelling ? [phrase, joined] : [phrase]).map((text) => start + text + end);
+  return joined.length >= MINIMUM_JOINED_LENGTH ? [phrase, joined] : [phrase];
+}
+
+function isDistinctive(spelling: string): boolean {
+  const lastWordLength = spelling.length - spelling.lastIndexOf(" ") - 1;
+  return (
+    spelling.length >= MINIMUM_OPEN_ENDED_LENGTH && lastWordLength >= MINIMUM_OPEN_ENDED_WORD_LENGTH
+  );
 }

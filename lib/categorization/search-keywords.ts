@@ -4,6 +4,8 @@ import type { Keyword } from "./parse-keywords";
 /** A keyword found in a text. The offsets leave out its boundary spaces. */
 export type KeywordMatch = { keyword: Keyword; start: number; end: number };
 
+export type KeywordSearch = (keywordText: string) => KeywordMatch[];
+
 const ALPHABETIC_PREFIX_LENGTH = 4;
 const UNSPACED_PREFIX_LENGTH = 2;
 const FIRST_UNSPACED_CHARACTER = "\u0e00";
@@ -12,7 +14,7 @@ const FIRST_UNSPACED_CHARACTER = "\u0e00";
  * Returns a function that finds every keyword in a text, in text order. It looks each position up
  * by its next few characters, so its cost does not grow with the number of `keywords`.
  */
-export function createKeywordSearch(keywords: Keyword[]): (keywordText: string) => KeywordMatch[] {
+export function createKeywordSearch(keywords: Keyword[]): KeywordSearch {
   const keywordsByPrefix = groupBy(keywords, ({ searchText }) => getPrefix(searchText, 0));
 
   return (keywordText) => {

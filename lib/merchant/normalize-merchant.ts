@@ -1,5 +1,7 @@
+import { memoize } from "@/lib/collections";
 import { foldText } from "@/lib/text/fold-text";
 import { formatName } from "./format-name";
+import { maskReferences } from "./mask-references";
 import { MAXIMUM_TOKEN_COUNT, selectName } from "./select-name";
 import { type Token, tokenizeDescription } from "./tokenize-description";
 
@@ -12,10 +14,28 @@ export type Merchant = {
   keywordText: string;
 };
 
+const MAXIMUM_DESCRIPTION_LENGTH = 400;
 const UNNAMED_MERCHANT: Merchant = { normalizedMerchant: "?", merchantName: "?", keywordText: "" };
 
 /** Derives the merchant's key, name and keyword text from a bank's `description` alone. */
 export function normalizeMerchant(description: string): Merchant {
+  return deriveMerchant(reduceDescription(description));
+}
+
+/**
+ * Returns `normalizeMerchant` with a cache that repeat visits to a shop share. The cache holds
+ * transaction text, so keep the function for one job only.
+ */
+export function createMerchantNormalizer(): (description: string) => Merchant {
+  const getMerchant = memoize(deriveMerchant);
+  return (description) => getMerchant(reduceDescription(description));
+}
+
+function reduceDescription(description: string): string {
+  return maskReferences(description.slice(0, MAXIMUM_DESCRIPTION_LENGTH));
+}
+
+function deriveMerchant(description: string): Merchant {
   const tokens = tokenizeDescription(description);
   if (tokens.length === 0) return UNNAMED_MERCHANT;
 

@@ -19,7 +19,6 @@ export type TokenKind =
 
 export type Token = Word & { kind: TokenKind };
 
-const MAXIMUM_DESCRIPTION_LENGTH = 400;
 const UNSPACED_SCRIPT_PATTERN = /[\u0e00-\u0e7f\u3040-\u9fff\uac00-\ud7af\uff00-\uffef]/;
 const UNSPACED_BREAK_PATTERN = new RegExp(
   `${UNSPACED_WORDING.join("|")}|\\d{1,20}(?=${UNSPACED_SCRIPT_PATTERN.source})`,
@@ -31,7 +30,7 @@ const FIGURE_SEPARATORS = new Set([".", "/", "-", ":", ","]);
 
 /** Splits `description` into words and listed phrases, each with its kind. */
 export function tokenizeDescription(description: string): Token[] {
-  const words = splitWords(insertWordBreaks(description.slice(0, MAXIMUM_DESCRIPTION_LENGTH)));
+  const words = splitWords(insertWordBreaks(description));
   const tokens: Token[] = [];
   let isNameStarted = false;
   let index = 0;
