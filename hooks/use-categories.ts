@@ -1,7 +1,13 @@
-import type { UseQueryResult } from "@tanstack/react-query";
-import { listCategories } from "@/lib/db/categories";
+import type { UseMutationResult, UseQueryResult } from "@tanstack/react-query";
+import { useDispatch } from "react-redux";
+import { type CategorySummary, listCategories, listCategorySummaries } from "@/lib/db/categories";
 import type { Category } from "@/lib/db/schema/categories";
-import { useDatabaseQuery } from "./use-database";
+import { deleteCategory } from "@/lib/use-cases/delete-category";
+import { type SaveCategoryInput, saveCategory } from "@/lib/use-cases/save-category";
+import { useAppSelector } from "@/store/store";
+import { filterChanged } from "@/store/transaction-filter-slice";
+import { useDatabaseQuery, useUseCase } from "./use-database";
+import { type FormMutation, useFormUseCase } from "./use-form-use-case";
 
 export function useCategories(): UseQueryResult<Category[]> {
   return useDatabaseQuery(["categories"], listCategories);
@@ -10,4 +16,26 @@ export function useCategories(): UseQueryResult<Category[]> {
 /** Undefined while the categories load, and for an id that no longer exists. */
 export function useCategory(categoryId: string | undefined): Category | undefined {
   return useCategories().data?.find(({ id }) => id === categoryId);
+}
+
+export function useCategorySummaries(): UseQueryResult<CategorySummary[]> {
+  return useDatabaseQuery(["category-summaries"], listCategorySummaries);
+}
+
+export function useSaveCategory(onSaved: () => void): FormMutation<SaveCategoryInput> {
+  return useFormUseCase(saveCategory, onSaved);
+}
+
+/** Also clears the Transactions tab's filter on the category. */
+export function useDeleteCategory(onDeleted: () => void): UseMutationResult<void, Error, string> {
+  const dispatch = useDispatch();
+  const filter = useAppSelector((state) => state.transactionFilter);
+  return useUseCase(deleteCategory, {
+    onSuccess(_output, categoryId) {
+      if (filter.categoryId === categoryId) {
+        dispatch(filterChanged({ ...filter, categoryId: undefined }));
+      }
+      onDeleted();
+    },
+  });
 }

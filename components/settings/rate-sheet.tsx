@@ -1,0 +1,67 @@
+import { revalidateLogic, useField, useForm } from "@tanstack/react-form";
+import { getLocales } from "expo-localization";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { TextInput } from "react-native-paper";
+import { z } from "zod";
+import { TextField } from "@/components/ui/text-field";
+import { useBaseCurrency } from "@/hooks/use-base-currency";
+import { useSetExchangeRate } from "@/hooks/use-exchange-rates";
+import type { ForeignCurrency } from "@/lib/db/exchange-rates";
+import { findCurrency } from "@/lib/money/currencies";
+import { formatRateInput } from "@/lib/money/exchange-rate";
+import { showToast } from "@/lib/toast";
+import { rateSchema } from "@/lib/validation/rate-schema";
+import { EditSheet } from "./edit-sheet";
+import { translateFieldError } from "./field-error";
+import { RateExample } from "./rate-example";
+
+const formSchema = z.object({ rate: rateSchema });
+
+type RateSheetProps = { foreignCurrency: ForeignCurrency; onClose: () => void };
+
+export function RateSheet({ foreignCurrency, onClose }: RateSheetProps): ReactNode {
+  const { currency, rate } = foreignCurrency;
+  const { t } = useTranslation();
+  const baseCurrency = useBaseCurrency();
+  const save = useSetExchangeRate(() => {
+    showToast(t("settings.rates.saved", { currency }));
+    onClose();
+  });
+  const decimalSeparator = getLocales()[0].decimalSeparator ?? ".";
+  const storedText = rate ? formatRateInput(rate.ratePerBase, decimalSeparator) : "";
+  const form = useForm({
+    defaultValues: { rate: storedText },
+    validationLogic: revalidateLogic(),
+    validators: { onDynamic: formSchema },
+    onSubmit: ({ value }) => save.mutate({ currency, ratePerBase: rateSchema.parse(value.rate) }),
+  });
+  const rateField = useField({ form, name: "rate" });
+  const typedText = rateField.state.value;
+
+  return (
+    <EditSheet
+      title={findCurrency(currency)?.name ?? currency}
+      hasChanges={typedText !== storedText}
+      saveStatus={save.status}
+      onSave={() => form.handleSubmit()}
+      onClose={onClose}
+    >
+      <TextField
+        label={t("settings.rates.equation", { from: baseCurrency, rate: "…", to: currency })}
+        value={typedText}
+        onChangeText={rateField.handleChange}
+        errorMessage={translateFieldError(t, rateField.state.meta.errors)}
+        right={<TextInput.Affix text={currency} />}
+        inputMode="decimal"
+        autoFocus
+        selectTextOnFocus
+        onSubmitEditing={() => form.handleSubmit()}
+      />
+      <RateExample
+        foreignCurrency={foreignCurrency}
+        ratePerBase={rateSchema.safeParse(typedText).data}
+      />
+    </EditSheet>
+  );
+}
