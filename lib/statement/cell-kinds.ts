@@ -22,8 +22,13 @@ export function isSerialCell(cell: Cell): boolean {
   return parseDate(cell, "excel_serial") !== null;
 }
 
+/** Parses `cell` in hundredths, under whichever decimal separator fits. */
+export function parseAnyAmount(cell: Cell): number | null {
+  return parseAmount(cell, ".", 2) ?? parseAmount(cell, ",", 2);
+}
+
 export function isAmountCell(cell: Cell): boolean {
-  return parseAmount(cell, ".", 0) !== null || parseAmount(cell, ",", 0) !== null;
+  return parseAnyAmount(cell) !== null;
 }
 
 /** Returns whether `cells` hold a date and, in another cell, an amount. */

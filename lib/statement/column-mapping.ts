@@ -64,8 +64,20 @@ export const EMPTY_MAPPING: ColumnMapping = {
   spendingSign: "negative",
 };
 
+/** Lists the mapped amount, debit and credit columns. */
+export function listMoneyColumns(mapping: ColumnMapping): number[] {
+  const columns = [mapping.amountColumn, mapping.debitColumn, mapping.creditColumn];
+  return columns.filter((column) => column !== null);
+}
+
 /** Returns whether `mapping` names a date column and at least one money column. */
 export function hasRequiredColumns(mapping: ColumnMapping): boolean {
-  const moneyColumn = mapping.amountColumn ?? mapping.debitColumn ?? mapping.creditColumn;
-  return mapping.dateColumn !== null && moneyColumn !== null;
+  return mapping.dateColumn !== null && listMoneyColumns(mapping).length > 0;
+}
+
+export function isSignedByBalanceColumn({
+  directionColumn,
+  balanceColumn,
+}: ColumnMapping): boolean {
+  return directionColumn !== null && directionColumn === balanceColumn;
 }

@@ -41,7 +41,10 @@ export async function detectMapping(
     createSubtask(task, 0.2, 0.6),
   );
   if (savedMapping) {
-    const savedColumns = { ...savedMapping, headerRowIndex };
+    // A marker column may have been empty in the file that the mapping was saved from.
+    const directionColumn = savedMapping.directionColumn ?? columns.mapping.directionColumn;
+    const statusColumn = savedMapping.statusColumn ?? columns.mapping.statusColumn;
+    const savedColumns = { ...savedMapping, headerRowIndex, directionColumn, statusColumn };
     const saved = await detectFormats(
       context,
       savedColumns,

@@ -1,5 +1,11 @@
 import { groupBy } from "@/lib/collections";
-import { countFilledCells, isLabelRow, isTransactionLike } from "./cell-kinds";
+import {
+  countFilledCells,
+  isAmountCell,
+  isDateCell,
+  isLabelRow,
+  isTransactionLike,
+} from "./cell-kinds";
 import { countMatches, findBest } from "./scoring";
 import { getCellText, type StatementTable, type TableRow } from "./statement-table";
 import { findHeaderConcepts, hasConcept } from "./vocabulary/header-concepts";
@@ -49,6 +55,16 @@ function countKnownLabels(labels: string[]): number {
   return countMatches(labels, (label) => findHeaderConcepts(label).size > 0);
 }
 
+/** A header may carry one stray figure, such as the account number, if its words are known. */
+function mayBeHeader(row: TableRow | undefined): boolean {
+  if (row === undefined || isTransactionLike(row)) return false;
+  const labels = row.cells.filter((cell) => !isAmountCell(cell) && !isDateCell(cell)).map(String);
+  const figureCount = row.cells.length - labels.length;
+  return figureCount === 0
+    ? countFilledCells(row) > 1
+    : figureCount === 1 && !isDateCell(row.cells[0] ?? "") && countKnownLabels(labels) > 3;
+}
+
 function namesDateAndMoney(labels: string[]): boolean {
   const conceptSets = labels.map(findHeaderConcepts);
   const dateIndex = conceptSets.findIndex((concepts) =>
@@ -63,7 +79,7 @@ function namesDateAndMoney(labels: string[]): boolean {
 /** Summary tables have headers too, so the header with the most transactions under it wins. */
 function findByWords(table: StatementTable, transactionFlags: boolean[]): number | undefined {
   const indexes = [...transactionFlags.keys()].filter(
-    (index) => isLabelRow(table.rows[index]) && namesDateAndMoney(getHeaderLabels(table, index)),
+    (index) => mayBeHeader(table.rows[index]) && namesDateAndMoney(getHeaderLabels(table, index)),
   );
   const sections = indexes.map((index, position) => ({
     index,
@@ -84,8 +100,14 @@ function findByPosition(rows: TableRow[], transactionFlags: boolean[]): number |
     if (!nextRow || !transactionFlags[rowIndex + 1] || !isLabelRow(row)) return false;
     return countFilledCells(row) >= countFilledCells(nextRow) - 1 && countFilledCells(row) > 2;
   });
-  const isAboveMostRows =
-    countMatches(transactionFlags.slice(0, index), Boolean) * 2 <=
-    countMatches(transactionFlags.slice(index), Boolean);
-  return index >= 0 && isAboveMostRows ? index : null;
+  const firstRow = rows[index + 1];
+  if (index < 0 || !firstRow) return null;
+  // In a file without a header, such a row is a continued description between two transactions.
+  const isAmongTransactions = rows
+    .slice(0, index)
+    .some(
+      (row, rowIndex) =>
+        transactionFlags[rowIndex] && countFilledCells(row) >= countFilledCells(firstRow),
+    );
+  return isAmongTransactions ? null : index;
 }

@@ -13,15 +13,17 @@ const MIN_YEAR = 1970;
 const MAX_YEAR = 2099;
 const THAI_YEAR_OFFSET = 543;
 const TAIWANESE_YEAR_OFFSET = 1911;
+const REIWA_YEAR_OFFSET = 2018;
 const SERIAL_DAY_ZERO = { 1900: "1899-12-30", 1904: "1904-01-01" };
 /** Words this short are ordinal suffixes, weekdays, time zones or particles such as "de". */
 const MAX_FILLER_LENGTH = 3;
 
 const SERIAL_PATTERN = /^([2-6]\d{4})(?:[.,]\d+)?$/;
+const REIWA_YEAR_PATTERN = /^(?:r|令和)(\d{1,2})(?=[./年])/;
 const COMPACT_PATTERN = /^'?(\d{8}|\d{6})(?:t?\d{6}z?)?$/;
 const TIME_PATTERN =
-  /(?:^|[\st,_-])\d{1,2}:\d{2}(?::\d{2}(?:[.,]\d+)?)?(?!\d)\s?(?:[ap]m)?\s?(?:utc|gmt)?(?:[+-]\d{1,2}:?\d{0,2}(?![\d-]))?/;
-const DOTTED_TIME_PATTERN = /^(\S{8,11})[\s-]\d{1,2}[.h]\d{2}(?:\.\d{2})?$/;
+  /(?:^|[\st,_-])\d{1,2}:\d{2}(?::\d{2}(?:[.,]\d+)?)?(?!\d)\s?(?:[ap]m)?\s?(?:utc|gmt)?(?:[+-]\d{1,2}:?\d{0,2}(?![\d-]))?/i;
+const DOTTED_TIME_PATTERN = /^(\S{8,11})[\s-]\d{1,2}[.h]\d{2}(?:\.\d{2}(?:\.\d+)?)?$/;
 const FOREIGN_CHARACTER_PATTERN = /[^\d\p{L}\s.,:/'()-]|\d,\d{1,2}(?!\d)/u;
 
 const getDateWords = createLazy(
@@ -44,7 +46,9 @@ export function parseDate(
     const serial = SERIAL_PATTERN.exec(text)?.[1];
     return serial ? addDaysToDate(SERIAL_DAY_ZERO[serialEpoch], Number(serial)) : null;
   }
-  const dateText = removeTime(text);
+  const dateText = removeTime(text).replace(REIWA_YEAR_PATTERN, (_, year) =>
+    String(Number(year) + REIWA_YEAR_OFFSET),
+  );
   const compactDigits = COMPACT_PATTERN.exec(dateText)?.[1];
   if (compactDigits) return parseNumbers(splitCompactDate(compactDigits, format), format);
   const numbers = dateText.match(/\d+/g) ?? [];

@@ -1,10 +1,11 @@
 import { memoize } from "@/lib/collections";
-import type { ColumnMapping, DateFormat } from "../column-mapping";
+import { type ColumnMapping, type DateFormat, isSignedByBalanceColumn } from "../column-mapping";
+import { getDateText } from "../date-text";
 import type { DateOrderQuestion, MappingQuestion, SignQuestion } from "../mapping-question";
-import { parseDate, removeTime } from "../parse-date";
+import { parseDate } from "../parse-date";
 import { createRowReader } from "../rows/read-row";
 import { findAmountsByBalance } from "../rows/sign-by-balance";
-import { getCellText } from "../statement-table";
+
 import { type DetectionContext, readSampleEntries } from "./detection-context";
 
 /** Asks about the first row that `formats` read differently. */
@@ -24,7 +25,7 @@ export function createDateOrderQuestion(
     }),
   );
   for (const row of context.dataRows) {
-    const dateText = removeTime(getCellText(row, mapping.dateColumn));
+    const dateText = getDateText(row, mapping.dateColumn);
     const answers = listAnswers(dateText);
     if (new Set(answers.map(({ date }) => date)).size < 2) continue;
     const outcome = createRowReader(context.table, mapping, context.accountCurrency)(row);
@@ -48,7 +49,7 @@ export function createSignQuestion(
     spendingSign: "negative",
     feeColumn: null,
   });
-  const knownAmounts = mapping.directionColumn === null ? null : findAmountsByBalance(entries);
+  const knownAmounts = isSignedByBalanceColumn(mapping) ? findAmountsByBalance(entries) : null;
   const entry = entries.find(
     ({ amountMinor, lineNumber }) => amountMinor > 0 && !knownAmounts?.has(lineNumber),
   );

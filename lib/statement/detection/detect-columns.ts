@@ -1,5 +1,5 @@
 import type { Task } from "@/lib/tasks/task";
-import { type ColumnMapping, EMPTY_MAPPING } from "../column-mapping";
+import { type ColumnMapping, EMPTY_MAPPING, listMoneyColumns } from "../column-mapping";
 import { findDateFormats } from "./detect-date-format";
 import type { DetectionContext } from "./detection-context";
 import { guessMoneyColumns } from "./guess-money-columns";
@@ -34,7 +34,12 @@ export async function detectColumns(
   await task.checkpoint(1);
 
   const candidates = listMoneyCandidates(profiles, dateColumn);
-  const labelledColumns = pickMoneyColumns(candidates, accountCurrency, direction !== undefined);
+  const labelledColumns = pickMoneyColumns(
+    profiles,
+    candidates,
+    accountCurrency,
+    direction !== undefined,
+  );
   const guess = labelledColumns ? null : guessMoneyColumns(context, base, candidates);
   const withMoney = { ...base, ...(labelledColumns ?? guess?.columns) };
   await task.checkpoint(1);
@@ -42,21 +47,18 @@ export async function detectColumns(
   const directionColumn = withMoney.amountColumn === null ? null : (direction?.index ?? null);
   const currencyColumn =
     pickCurrencyColumn(profiles, candidates, withMoney, accountCurrency)?.index ?? null;
-  const { amountColumn, debitColumn, creditColumn, balanceColumn, feeColumn, statusColumn } =
-    withMoney;
   const usedColumns = [
     dateColumn,
-    amountColumn,
-    debitColumn,
-    creditColumn,
-    balanceColumn,
-    feeColumn,
-    statusColumn,
+    base.statusColumn,
     currencyColumn,
+    ...listMoneyColumns(withMoney),
   ];
-  const unused = profiles.filter(({ index }) => !usedColumns.includes(index));
-  const withoutDirection = unused.filter((profile) => profile !== direction);
-  const descriptions = pickDescriptionColumns(withoutDirection);
+  const texts = profiles.filter(({ index }) => !usedColumns.includes(index));
+  // An amount heading over no amounts means that the header does not line up with the rows.
+  const isHeaderShifted = guess !== null && profiles.some(({ concepts }) => concepts.has("amount"));
+  const descriptions = pickDescriptionColumns(
+    isHeaderShifted ? texts.map((profile) => ({ ...profile, concepts: new Set() })) : texts,
+  );
   return {
     mapping: { ...withMoney, ...descriptions, directionColumn, currencyColumn },
     isAmountSettled: labelledColumns !== null || guess?.isSettled === true,

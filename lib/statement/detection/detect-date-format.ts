@@ -1,7 +1,8 @@
 import { countDaysBetween, getEnclosingRange, type IsoDate } from "@/lib/dates/iso-date";
 import { forEachChunk, type Task } from "@/lib/tasks/task";
 import { DATE_FORMAT_OPTIONS, type DateFormat } from "../column-mapping";
-import { parseDate, removeTime } from "../parse-date";
+import { getDateText } from "../date-text";
+import { parseDate } from "../parse-date";
 import { getCellText, type TableRow } from "../statement-table";
 import type { DetectionContext } from "./detection-context";
 
@@ -24,7 +25,7 @@ export async function findDateFormats(
   dateColumn: number | null,
   task: Task,
 ): Promise<DateFormat[]> {
-  const readText = (row: TableRow) => removeTime(getCellText(row, dateColumn));
+  const readText = (row: TableRow) => getDateText(row, dateColumn);
   const { serialEpoch } = context.table;
   const sampleTexts = [...new Set(context.leadingRows.map(readText))];
   const formats = DATE_FORMAT_OPTIONS.map(({ format }) => format).filter((format) =>

@@ -23,7 +23,7 @@ function findProvenSeparator(digits: string): DecimalSeparator | null {
 /** Decides by the amounts in `columns`. `savedSeparator` applies where they prove nothing. */
 export function detectDecimalSeparator(
   context: DetectionContext,
-  columns: number[],
+  columns: (number | null)[],
   savedSeparator?: DecimalSeparator,
 ): DecimalSeparator {
   const digitTexts = context.dataRows

@@ -1,5 +1,10 @@
 import type { Task } from "@/lib/tasks/task";
-import type { ColumnMapping } from "../column-mapping";
+import {
+  type ColumnMapping,
+  type DateFormat,
+  isSignedByBalanceColumn,
+  listMoneyColumns,
+} from "../column-mapping";
 import type { MappingQuestion } from "../mapping-question";
 import { measureBalanceFit } from "../rows/check-balance";
 import { createDateOrderQuestion, createSignQuestion } from "./create-questions";
@@ -22,39 +27,49 @@ export async function detectFormats(
 ): Promise<FormatDetection> {
   const dateFormats = await findDateFormats(context, columns.dateColumn, task);
   const savedFormat = dateFormats.find((format) => format === savedMapping?.dateFormat);
-  const usualFormat = context.accountCurrency === "USD" ? "month_first" : "day_first";
-  const preferredFormats = [savedFormat, "year_first", usualFormat, ...dateFormats] as const;
-  const dateFormat =
-    preferredFormats.find((format) => format && dateFormats.includes(format)) ?? usualFormat;
-  const { amountColumn, debitColumn, creditColumn, balanceColumn, feeColumn } = columns;
-  const moneyColumns = [amountColumn, debitColumn, creditColumn, balanceColumn, feeColumn].filter(
-    (column) => column !== null,
-  );
+  const dateFormat = savedFormat ?? preselectDateFormat(dateFormats, context.accountCurrency);
+  const moneyColumns = [...listMoneyColumns(columns), columns.balanceColumn, columns.feeColumn];
   const decimalSeparator = detectDecimalSeparator(
     context,
     moneyColumns,
     savedMapping?.decimalSeparator,
   );
   await task.checkpoint(1);
-
-  const withFormats = { ...columns, dateFormat, decimalSeparator };
-  const sign = detectSign(context, withFormats);
-  // A saved sign that was never asked about says nothing of a file that looks like a card's.
-  const hasSavedAnswer =
-    savedMapping && (savedMapping.isSignAnswered || savedMapping.spendingSign === "positive");
-  const isSignOpen =
-    !sign.isSettled && (!hasSavedAnswer || sign.mappingPatch.directionColumn !== null);
-  const withSign: ColumnMapping = { ...withFormats, ...sign.mappingPatch };
-  if (!sign.isSettled && hasSavedAnswer && !isSignOpen)
-    withSign.spendingSign = savedMapping.spendingSign;
-  if (isSignOpen) withSign.isSignAnswered = true;
-  const mapping = dropIncludedFee(context, withSign);
+  const sign = resolveSign(context, { ...columns, dateFormat, decimalSeparator }, savedMapping);
+  await task.checkpoint(1);
+  const mapping = dropIncludedFee(context, sign.mapping);
   const isDateOpen = dateFormats.length > 1 && savedFormat === undefined;
   const questions = [
     isDateOpen ? createDateOrderQuestion(context, mapping, dateFormats) : null,
-    isSignOpen ? createSignQuestion(context, mapping) : null,
+    sign.isOpen ? createSignQuestion(context, mapping) : null,
   ];
   return { mapping, questions: questions.filter((question) => question !== null) };
+}
+
+/** The year comes first among rival formats only where it gives the shorter period. */
+function preselectDateFormat(formats: DateFormat[], accountCurrency: string): DateFormat {
+  const usualFormat = accountCurrency === "USD" ? "month_first" : "day_first";
+  const preferredFormats: DateFormat[] = ["year_first", usualFormat, ...formats];
+  return preferredFormats.find((format) => formats.includes(format)) ?? usualFormat;
+}
+
+function resolveSign(
+  context: DetectionContext,
+  columns: ColumnMapping,
+  savedMapping: ColumnMapping | undefined,
+): { mapping: ColumnMapping; isOpen: boolean } {
+  const { isSettled, ...signFields } = detectSign(context, columns);
+  const mapping = { ...columns, ...signFields };
+  if (isSettled) {
+    if (mapping.spendingSign !== savedMapping?.spendingSign) delete mapping.isSignAnswered;
+    return { mapping, isOpen: false };
+  }
+  // A saved "negative" that was never asked about says nothing of a file that looks like a card's.
+  const hasSavedAnswer = savedMapping?.isSignAnswered || savedMapping?.spendingSign === "positive";
+  if (savedMapping && hasSavedAnswer && !isSignedByBalanceColumn(mapping)) {
+    return { mapping: { ...mapping, spendingSign: savedMapping.spendingSign }, isOpen: false };
+  }
+  return { mapping: { ...mapping, isSignAnswered: true }, isOpen: true };
 }
 
 /** Some banks show a fee that the amount already includes; the balance then fits without it. */

@@ -1,156 +1,118 @@
-import type { ColumnMapping } from "../column-mapping";
+import { type ColumnMapping, isSignedByBalanceColumn } from "../column-mapping";
 import { isConvincingFit, measureBalanceFit } from "../rows/check-balance";
-import type { RowEntry } from "../rows/read-row";
 import { isSignedByBalance } from "../rows/sign-by-balance";
-import { countMatches } from "../scoring";
-import { splitAmount } from "../split-amount";
-import { getCellText, type TableRow } from "../statement-table";
-import { findHeaderConcepts } from "../vocabulary/header-concepts";
-import type { MarkerKind } from "../vocabulary/languages";
-import { type Direction, findDirection, findMarkers } from "../vocabulary/markers";
-import { type DetectionContext, readSampleEntries } from "./detection-context";
+import { countMatches, getMatchRatio } from "../scoring";
+import { getCellText } from "../statement-table";
+import type { DetectionContext } from "./detection-context";
+import {
+  countIncomeRows,
+  isPositive,
+  looksLikeBankAccount,
+  looksLikeCard,
+  readWrittenEntries,
+  type WrittenEntry,
+} from "./sign-evidence";
 
-/** `isSettled` is false when `mappingPatch` is only the answer to preselect. */
-export type SignDetection = {
-  mappingPatch: Pick<ColumnMapping, "spendingSign" | "directionColumn">;
+type SignDetection = {
+  /** When `isSettled` is false, this is only the answer to preselect. */
+  spendingSign: ColumnMapping["spendingSign"];
   isSettled: boolean;
+  /** Set when the evidence also decides the direction column. */
+  directionColumn?: number | null;
 };
 
-/** A sampled row with its amount as written, and the direction that a marker gives it. */
-type SignedEntry = RowEntry & {
-  amountText: string;
-  direction: Direction | null;
-  isInline: boolean;
-};
-
-const createDetection = (
-  spendingSign: ColumnMapping["spendingSign"],
-  isSettled: boolean,
-  directionColumn: number | null = null,
-): SignDetection => ({ mappingPatch: { spendingSign, directionColumn }, isSettled });
-
-const isPositive = ({ amountMinor }: RowEntry) => amountMinor > 0;
+const SETTLED_NEGATIVE: SignDetection = { spendingSign: "negative", isSettled: true };
 
 /** Works out which sign is spending in the amount column, from the strongest evidence down. */
 export function detectSign(context: DetectionContext, mapping: ColumnMapping): SignDetection {
-  if (mapping.amountColumn === null) return createDetection("negative", true);
-  const entries = readSignedEntries(context, mapping);
-  if (entries.length === 0) return createDetection("negative", true, mapping.directionColumn);
+  const entries = mapping.amountColumn === null ? [] : readWrittenEntries(context, mapping);
+  if (entries.length === 0) return SETTLED_NEGATIVE;
   return (
-    detectByMarkers(entries, mapping) ??
-    detectByBalance(context, entries, mapping) ??
+    detectByMarkers(entries) ??
+    detectUnsignedByBalance(context, entries, mapping) ??
+    detectSignedByBalance(context, entries) ??
     detectByContent(context, entries)
   );
 }
 
-function readSignedEntries(context: DetectionContext, mapping: ColumnMapping): SignedEntry[] {
-  const asWritten: ColumnMapping = {
-    ...mapping,
-    spendingSign: "negative",
-    directionColumn: null,
-    feeColumn: null,
-  };
-  const rowsByLine = new Map<number, TableRow>(
-    context.leadingRows.map((row) => [row.lineNumber, row]),
-  );
-  return readSampleEntries(context, asWritten).flatMap((entry) => {
-    const row = rowsByLine.get(entry.lineNumber);
-    if (!row || entry.amountMinor === 0) return [];
-    const amountText = getCellText(row, mapping.amountColumn);
-    const inlineDirection = splitAmount(amountText)?.direction ?? null;
-    const direction = inlineDirection ?? findDirection(getCellText(row, mapping.directionColumn));
-    return [{ ...entry, amountText, direction, isInline: inlineDirection !== null }];
-  });
-}
-
-function detectByMarkers(entries: SignedEntry[], mapping: ColumnMapping): SignDetection | null {
-  const marked = entries.filter(({ direction }) => direction !== null);
+function detectByMarkers(entries: WrittenEntry[]): SignDetection | null {
+  const debits = entries.filter(({ direction }) => direction === "debit");
+  const credits = entries.filter(({ direction }) => direction === "credit");
+  const marked = [...debits, ...credits];
   if (marked.length === 0) return null;
-  const hasWrittenMinus = entries.some((entry) => !entry.isInline && !isPositive(entry));
-  const agreeingCount = countMatches(
+  const hasMinus = entries.some((entry) => !entry.isMarkedInline && !isPositive(entry));
+  const isMostlyPositive = (group: WrittenEntry[]) => getMatchRatio(group, isPositive) > 0.5;
+  const isUnsigned = !hasMinus || (isMostlyPositive(debits) && isMostlyPositive(credits));
+  if (isUnsigned || marked.some(({ isMarkedInline }) => isMarkedInline)) {
+    // Where only credits are marked, the unmarked rows are the spending.
+    return {
+      spendingSign: debits.length === 0 && !hasMinus ? "positive" : "negative",
+      isSettled: true,
+    };
+  }
+  // Signed amounts keep their signs, since a refund may be typed "Debit". Markers only orient them.
+  const agreement = getMatchRatio(
     marked,
     (entry) => isPositive(entry) === (entry.direction === "credit"),
   );
-  // Signed amounts keep their signs, since a refund may be typed "Debit". Markers only orient them.
-  if (hasWrittenMinus && !marked.some(({ isInline }) => isInline)) {
-    if (agreeingCount >= marked.length * 0.8) return createDetection("negative", true);
-    if (agreeingCount <= marked.length * 0.2) return createDetection("positive", true);
-  }
-  // Where only credits are marked, the unmarked rows are the spending.
-  const isOnlyCredits = marked.every(({ direction }) => direction === "credit");
-  const spendingSign = isOnlyCredits && !hasWrittenMinus ? "positive" : "negative";
-  return createDetection(spendingSign, true, mapping.directionColumn);
+  return {
+    spendingSign: agreement >= 0.5 ? "negative" : "positive",
+    isSettled: true,
+    directionColumn: null,
+  };
 }
 
-function detectByBalance(
-  context: DetectionContext,
-  entries: SignedEntry[],
+/** The balance gives each row its sign, except the oldest when no opening balance precedes it. */
+function detectUnsignedByBalance(
+  { leadingRows }: DetectionContext,
+  entries: WrittenEntry[],
   mapping: ColumnMapping,
 ): SignDetection | null {
-  if (mapping.balanceColumn === null) return null;
+  if (!entries.every(isPositive)) return null;
+  const wasSignedByBalance = isSignedByBalanceColumn(mapping);
+  if (!wasSignedByBalance && !isSignedByBalance(entries)) return null;
+  const hasOpeningBalance = leadingRows.some(
+    (row) =>
+      getCellText(row, mapping.balanceColumn) !== "" &&
+      getCellText(row, mapping.amountColumn) === "",
+  );
+  const isOnlySpending =
+    measureBalanceFit(entries, -1).breakLineNumber === null && countIncomeRows(entries) === 0;
+  return {
+    spendingSign: "positive",
+    isSettled: hasOpeningBalance || isOnlySpending,
+    directionColumn: mapping.balanceColumn,
+  };
+}
+
+function detectSignedByBalance(
+  context: DetectionContext,
+  entries: WrittenEntry[],
+): SignDetection | null {
+  const positiveRatio = getMatchRatio(entries, isPositive);
+  if (positiveRatio <= 0.5) return null;
   const [fit, invertedFit] = [measureBalanceFit(entries), measureBalanceFit(entries, -1)];
-  const isExact = fit.breakLineNumber === null || invertedFit.breakLineNumber === null;
-  if (!isExact && entries.every(isPositive) && isSignedByBalance(entries)) {
-    const hasOpeningBalance = context.leadingRows.some(
-      (row) =>
-        getCellText(row, mapping.balanceColumn) !== "" &&
-        getCellText(row, mapping.amountColumn) === "",
-    );
-    return createDetection("positive", hasOpeningBalance, mapping.balanceColumn);
-  }
-  // A card's balance is a debt: it follows positive charges just as a deposit account's does.
-  if (!isMostlyPositive(entries) || hasCardEvidence(context, entries)) return null;
   if (isConvincingFit(invertedFit) && invertedFit.matchCount > fit.matchCount) {
-    return createDetection("positive", true);
+    return { spendingSign: "positive", isSettled: true };
   }
   if (!isConvincingFit(fit)) return null;
-  const isRarelyNegative =
-    entries.length >= 5 && countMatches(entries, isPositive) >= entries.length * 0.75;
-  return createDetection(
-    "negative",
-    !isRarelyNegative || hasIncomeEvidence(entries) || namesPayer(context),
-  );
+  if (looksLikeBankAccount(context, entries)) return SETTLED_NEGATIVE;
+  // A card's balance is a debt, which rises with positive charges as savings do with deposits.
+  if (looksLikeCard(context, entries)) return null;
+  return { spendingSign: "negative", isSettled: entries.length < 5 || positiveRatio < 0.75 };
 }
 
-function detectByContent(context: DetectionContext, entries: SignedEntry[]): SignDetection {
-  const positives = entries.filter(isPositive);
-  const negativeCount = entries.length - positives.length;
-  if (negativeCount > positives.length) return createDetection("negative", true);
-  if (positives.every(({ amountText }) => amountText.includes("+")))
-    return createDetection("negative", true);
-  if (negativeCount === 0) return createDetection("positive", false);
-  if (hasIncomeEvidence(entries)) return createDetection("negative", true);
-  if (hasCardEvidence(context, entries)) return createDetection("positive", false);
-  // Only a bank account has payers; a card has merchants.
-  if (negativeCount === positives.length || namesPayer(context)) {
-    return createDetection("negative", true);
-  }
-  return createDetection(positives.length >= negativeCount * 2 ? "positive" : "negative", false);
-}
-
-function isMostlyPositive(entries: RowEntry[]): boolean {
-  return countMatches(entries, isPositive) * 2 > entries.length;
-}
-
-function hasMarker(entries: RowEntry[], kind: MarkerKind): boolean {
-  return entries.some(({ description }) => findMarkers(description).has(kind));
-}
-
-function hasIncomeEvidence(entries: RowEntry[]): boolean {
-  return hasMarker(entries.filter(isPositive), "income") && !hasCardPayment(entries);
-}
-
-function hasCardPayment(entries: RowEntry[]): boolean {
-  return hasMarker(
-    entries.filter((entry) => !isPositive(entry)),
-    "cardPayment",
-  );
-}
-
-function hasCardEvidence({ labels }: DetectionContext, entries: RowEntry[]): boolean {
-  return hasCardPayment(entries) || labels.some((label) => findHeaderConcepts(label).has("card"));
-}
-
-function namesPayer({ labels }: DetectionContext): boolean {
-  return labels.some((label) => findHeaderConcepts(label).has("payer"));
+function detectByContent(context: DetectionContext, entries: WrittenEntry[]): SignDetection {
+  const positiveCount = countMatches(entries, isPositive);
+  const negativeCount = entries.length - positiveCount;
+  const plusCount = countMatches(entries, ({ amountText }) => amountText.includes("+"));
+  if (negativeCount > positiveCount || plusCount === positiveCount) return SETTLED_NEGATIVE;
+  if (negativeCount === 0) return { spendingSign: "positive", isSettled: false };
+  if (looksLikeBankAccount(context, entries)) return SETTLED_NEGATIVE;
+  if (looksLikeCard(context, entries)) return { spendingSign: "positive", isSettled: false };
+  if (negativeCount === positiveCount) return SETTLED_NEGATIVE;
+  return {
+    spendingSign: positiveCount >= negativeCount * 2 ? "positive" : "negative",
+    isSettled: false,
+  };
 }

@@ -5,7 +5,7 @@ import { findBest, getMatchRatio } from "../scoring";
 import { hasConcept } from "../vocabulary/header-concepts";
 import { detectDecimalSeparator } from "./detect-decimal-separator";
 import { type DetectionContext, readSampleEntries } from "./detection-context";
-import { areExclusive, countCoveredRows, countSigns } from "./money-candidates";
+import { areExclusive, countCoveredRows, countNegatives } from "./money-candidates";
 import type { MoneyColumns } from "./pick-money-columns";
 import type { ColumnProfile } from "./profile-columns";
 
@@ -38,10 +38,10 @@ export function guessMoneyColumns(
   if (!layout) return null;
   const [first, second] = layout;
   if (!first || !second) return { columns: toColumns(layout, null), isSettled: true };
-  const isReversed = countSigns(second, -1) > countSigns(first, -1);
+  const isReversed = countNegatives(second) > countNegatives(first);
   const isSettled =
     isReversed ||
-    countSigns(first, -1) > 0 ||
+    countNegatives(first) > 0 ||
     countCoveredRows([first]) >= countCoveredRows([second]);
   return { columns: toColumns(isReversed ? [second, first] : layout, null), isSettled };
 }
@@ -112,7 +112,7 @@ function findBalancedColumns(
           0,
           ...fits.filter(isConvincingFit).map((fit) => fit.matchCount),
         );
-        const isUnsigned = layout.length === 1 && isSignedByBalance(entries);
+        const isUnsigned = layout.length === 1 && entries.length > 2 && isSignedByBalance(entries);
         const isComplete = countCoveredRows(layout) >= balance.values.length * 0.8;
         return {
           columns,

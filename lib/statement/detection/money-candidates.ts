@@ -1,17 +1,12 @@
-import { parseAmount } from "../parse-amount";
 import { countMatches } from "../scoring";
-import type { Cell } from "../statement-table";
+
 import { hasConcept } from "../vocabulary/header-concepts";
 import type { ColumnProfile } from "./profile-columns";
 
 const MIN_AMOUNT_RATIO = 0.5;
 
-export function getCellSign(cell: Cell): number {
-  return Math.sign(parseAmount(cell, ".", 4) ?? parseAmount(cell, ",", 4) ?? 0);
-}
-
-export function countSigns({ values }: ColumnProfile, sign: 1 | -1): number {
-  return countMatches(values, (cell) => getCellSign(cell) === sign);
+export function countNegatives({ signs }: ColumnProfile): number {
+  return countMatches(signs, (sign) => sign < 0);
 }
 
 /** Returns the columns that hold amounts, or that are empty and so could. */
@@ -33,9 +28,7 @@ export function listMoneyCandidates(
 /** Returns the number of sampled rows with a non-zero amount in any of `columns`. */
 export function countCoveredRows(columns: ColumnProfile[]): number {
   const rowIndexes = [...(columns[0]?.cells.keys() ?? [])];
-  return countMatches(rowIndexes, (rowIndex) =>
-    columns.some(({ cells }) => getCellSign(cells[rowIndex] ?? "") !== 0),
-  );
+  return countMatches(rowIndexes, (rowIndex) => columns.some(({ signs }) => signs[rowIndex] !== 0));
 }
 
 /** Returns whether both columns have amounts, but no row has one in both, as debit and credit. */

@@ -1,7 +1,8 @@
 import { sumBy } from "@/lib/collections";
 import type { ColumnMapping } from "../column-mapping";
-import { countMatches, findBest } from "../scoring";
+import { countMatches, findBest, getMatchRatio } from "../scoring";
 import { hasConcept } from "../vocabulary/header-concepts";
+import { findDirection } from "../vocabulary/markers";
 import { type ColumnProfile, getDistinctRatio, isConstant } from "./profile-columns";
 
 const MAX_COLUMN_COUNT = 4;
@@ -15,10 +16,8 @@ type DescriptionColumns = Pick<ColumnMapping, "descriptionColumns" | "payerColum
 function getTextRole({ concepts }: ColumnProfile): TextRole | null {
   const isDescription = concepts.has("description");
   if (concepts.has("memo") && !isDescription) return "memo";
-  if (hasConcept(concepts, "unrelated", "card", "currency", "amount", "date") && !isDescription)
-    return null;
-  if (concepts.has("unrelated") || (concepts.has("type") && !isDescription && concepts.size === 1))
-    return null;
+  if (concepts.has("unrelated")) return null;
+  if (!isDescription && hasConcept(concepts, "card", "currency", "amount", "date")) return null;
   if (concepts.has("counterparty") || (concepts.has("payer") && concepts.has("payee")))
     return "counterparty";
   return (
@@ -40,9 +39,11 @@ function scoreText(profile: ColumnProfile): number {
  * can, so that every export of one bank gives a transaction the same description.
  */
 export function pickDescriptionColumns(profiles: ColumnProfile[]): DescriptionColumns {
-  const texts = profiles.filter(
+  const allTexts = profiles.filter(
     ({ amountRatio, dateRatio }) => amountRatio < 0.9 && dateRatio < 0.9,
   );
+  const varied = allTexts.filter((profile) => !holdsDirections(profile));
+  const texts = varied.some((profile) => scoreText(profile) > 0) ? varied : allTexts;
   const listRole = (role: TextRole) => texts.filter((profile) => getTextRole(profile) === role);
   const [payer, payee] = [pickNamed(listRole("payer")), pickNamed(listRole("payee"))];
   const hasBothParties = payer !== undefined && payee !== undefined;
@@ -55,7 +56,10 @@ export function pickDescriptionColumns(profiles: ColumnProfile[]): DescriptionCo
   const names = listRole("name").filter(
     (name) => memos.length === 0 || !isConstant(name) || memos.every(isConstant),
   );
-  const parties = explicitParties.length > 0 ? explicitParties.slice(0, 2) : names.slice(0, 1);
+  const counterparties = explicitParties.filter(
+    (party) => explicitParties.length === 1 || !isConstant(party),
+  );
+  const parties = explicitParties.length > 0 ? counterparties.slice(0, 2) : names.slice(0, 1);
   const columns = [...parties, ...memos].slice(0, MAX_COLUMN_COUNT);
   const labelled = hasBothParties ? [payer, payee, ...columns] : columns;
   const guessed = coversMostRows(labelled)
@@ -68,6 +72,16 @@ export function pickDescriptionColumns(profiles: ColumnProfile[]): DescriptionCo
     payerColumn: hasBothParties ? payer.index : null,
     payeeColumn: hasBothParties ? payee.index : null,
   };
+}
+
+/** A column headed "Details" may hold nothing but "Debit" and "Credit". */
+function holdsDirections({ values }: ColumnProfile): boolean {
+  return (
+    getMatchRatio(
+      values,
+      (cell) => !String(cell).includes(" ") && findDirection(String(cell)) !== null,
+    ) > 0.6
+  );
 }
 
 function pickNamed(profiles: ColumnProfile[]): ColumnProfile | undefined {

@@ -1,5 +1,5 @@
 import { memoize } from "@/lib/collections";
-import type { ColumnMapping } from "../column-mapping";
+import { type ColumnMapping, listMoneyColumns } from "../column-mapping";
 import { findBest, getMatchRatio } from "../scoring";
 import type { Cell } from "../statement-table";
 import { findLabelCurrency, listCurrencyCodes } from "../vocabulary/currency-names";
@@ -73,7 +73,7 @@ export function pickCurrencyColumn(
   mapping: ColumnMapping,
   accountCurrency: string,
 ): ColumnProfile | undefined {
-  const mappedColumns = [mapping.amountColumn, mapping.debitColumn, mapping.creditColumn];
+  const mappedColumns = listMoneyColumns(mapping);
   const mapped = moneyProfiles.filter(({ index }) => mappedColumns.includes(index));
   if (mapped.some(({ label }) => findLabelCurrency(label, accountCurrency))) return undefined;
   const amounts = moneyProfiles.filter(

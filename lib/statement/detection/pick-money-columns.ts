@@ -1,8 +1,8 @@
 import type { ColumnMapping } from "../column-mapping";
 import { findBest } from "../scoring";
-import { findLabelCurrency } from "../vocabulary/currency-names";
+import { findLabelCurrency, resolveCurrency } from "../vocabulary/currency-names";
 import { hasConcept } from "../vocabulary/header-concepts";
-import { areExclusive, countCoveredRows, countSigns } from "./money-candidates";
+import { areExclusive, countCoveredRows, countNegatives } from "./money-candidates";
 import { type ColumnProfile, isConstant } from "./profile-columns";
 
 export type MoneyColumns = Pick<
@@ -13,10 +13,9 @@ export type MoneyColumns = Pick<
 type MoneyRole = "amount" | "debit" | "credit" | "eitherSide" | "balance" | "fee" | "net";
 
 function getMoneyRole({ concepts }: ColumnProfile): MoneyRole | null {
-  const isUnrelated = hasConcept(concepts, "unrelated", "type", "direction", "status", "card");
   const isAmount = hasConcept(concepts, "amount", "billed");
   if (concepts.has("balance")) return "balance";
-  if (concepts.has("fee") && !isUnrelated) return "fee";
+  if (concepts.has("fee") && !hasConcept(concepts, "unrelated", "type", "original")) return "fee";
   if (concepts.has("net")) return "net";
   if (concepts.has("direction") || (concepts.has("debit") && concepts.has("credit")))
     return "amount";
@@ -27,13 +26,26 @@ function getMoneyRole({ concepts }: ColumnProfile): MoneyRole | null {
   return isAmount || concepts.has("total") ? "amount" : null;
 }
 
-/** Ranks what the account was billed above the original amount, and a full column above both. */
-function rankColumn(profile: ColumnProfile, accountCurrency: string): number {
-  const { concepts, label, values } = profile;
+/** Returns whether `profile` holds currency codes, some of them not the account's. */
+function holdsForeignCodes(profile: ColumnProfile | undefined, accountCurrency: string): boolean {
+  const codes = [...new Set(profile?.values)].map((cell) =>
+    resolveCurrency(String(cell), accountCurrency),
+  );
+  return codes.every(Boolean) && codes.some((code) => code !== accountCurrency);
+}
+
+/** Ranks what the account was billed above the original amount. */
+function rankColumn(
+  profile: ColumnProfile,
+  profiles: ColumnProfile[],
+  accountCurrency: string,
+): number {
+  const { index, concepts, label, values } = profile;
   const labelCurrency = findLabelCurrency(label, accountCurrency);
   const bonuses: [boolean, number][] = [
     [concepts.has("billed"), 3],
     [labelCurrency === accountCurrency, 2],
+    [holdsForeignCodes(profiles[index + 1], accountCurrency), -1],
     [concepts.has("original"), -4],
     [concepts.has("unrelated"), -3],
     [concepts.has("total"), -1],
@@ -44,11 +56,12 @@ function rankColumn(profile: ColumnProfile, accountCurrency: string): number {
 
 /** Picks the money columns by their headings. Returns null when no heading names an amount. */
 export function pickMoneyColumns(
+  profiles: ColumnProfile[],
   candidates: ColumnProfile[],
   accountCurrency: string,
   hasDirectionColumn: boolean,
 ): MoneyColumns | null {
-  const rank = (profile: ColumnProfile) => rankColumn(profile, accountCurrency);
+  const rank = (profile: ColumnProfile) => rankColumn(profile, profiles, accountCurrency);
   const pick = (roles: MoneyRole[], fillWeight: number) =>
     findBest(
       candidates.filter((profile) => roles.some((role) => role === getMoneyRole(profile))),
@@ -59,27 +72,30 @@ export function pickMoneyColumns(
   const amount = (fee && net?.values.length ? net : pick(["amount", "eitherSide"], 10)) ?? net;
   const [debit, credit] = completePair(pick(["debit"], 0), pick(["credit"], 0), candidates);
   const sides = [debit, credit].filter((side) => side !== undefined);
-  const extraColumns = {
-    balanceColumn: balance && !isConstant(balance) ? balance.index : null,
-    feeColumn: fee && amount !== net && !fee.concepts.has("original") ? fee.index : null,
-  };
-  const sideRowCount = countCoveredRows(sides);
-  const amountRowCount = amount ? countCoveredRows([amount]) : 0;
-  if (amount && amountRowCount > 0 && !sides.includes(amount)) {
-    const isSigned = hasDirectionColumn || countSigns(amount, -1) > 0;
-    const isBetter = isSigned && sides.every((side) => rank(side) <= rank(amount));
-    if (sideRowCount < amountRowCount * 0.9 || (isBetter && amountRowCount >= sideRowCount)) {
-      return { ...extraColumns, amountColumn: amount.index, debitColumn: null, creditColumn: null };
-    }
-  }
-  if (sideRowCount === 0) return null;
+  const usesSides =
+    !amount || sides.includes(amount) || areSidesBetter(amount, sides, hasDirectionColumn, rank);
+  if (countCoveredRows(usesSides ? sides : [amount]) === 0) return null;
   return {
-    ...extraColumns,
-    feeColumn: fee && !fee.concepts.has("original") ? fee.index : null,
-    amountColumn: null,
-    debitColumn: debit?.index ?? null,
-    creditColumn: credit?.index ?? null,
+    amountColumn: usesSides ? null : amount.index,
+    debitColumn: usesSides ? (debit?.index ?? null) : null,
+    creditColumn: usesSides ? (credit?.index ?? null) : null,
+    balanceColumn: balance && !isConstant(balance) ? balance.index : null,
+    feeColumn: fee && (usesSides || amount !== net) ? fee.index : null,
   };
+}
+
+/** Where a file has both, debit and credit beat an amount that is unsigned or in another currency. */
+function areSidesBetter(
+  amount: ColumnProfile,
+  sides: ColumnProfile[],
+  hasDirectionColumn: boolean,
+  rank: (profile: ColumnProfile) => number,
+): boolean {
+  const [sideRowCount, amountRowCount] = [countCoveredRows(sides), countCoveredRows([amount])];
+  if (sideRowCount > amountRowCount) return true;
+  const isSigned = hasDirectionColumn || countNegatives(amount) > 0;
+  const isOutranked = sides.some((side) => rank(side) > rank(amount));
+  return sideRowCount >= amountRowCount * 0.9 && (!isSigned || isOutranked);
 }
 
 /** When only one side has a known heading, the other is the column that fills its gaps. */

@@ -1,11 +1,11 @@
 import { memoize } from "@/lib/collections";
 import { forEachChunk, type Task } from "@/lib/tasks/task";
 import {
-  isAmountCell,
   isBlankCell,
   isDateCell,
   isSerialCell,
   isTransactionLike,
+  parseAnyAmount,
 } from "../cell-kinds";
 import { getMatchRatio } from "../scoring";
 import { type Cell, getCell, type TableRow } from "../statement-table";
@@ -24,6 +24,8 @@ export type ColumnProfile = {
   /** One cell per sampled row; "" for a blank. */
   cells: Cell[];
   values: Cell[];
+  /** The sign of each cell as an amount; 0 for zero and for other text. */
+  signs: number[];
   fillRatio: number;
   dateRatio: number;
   serialRatio: number;
@@ -40,7 +42,8 @@ export async function profileColumns(
     rows.map((row) => getCell(row, index)).map((cell) => (isBlankCell(cell) ? "" : cell)),
   );
   const labels = alignLabels(context.labels, columns);
-  const [isDate, isAmount] = [memoize(isDateCell), memoize(isAmountCell)];
+  const isDate = memoize(isDateCell);
+  const readAmount = memoize(parseAnyAmount);
   const profiles: ColumnProfile[] = [];
   for (const [index, cells] of columns.entries()) {
     const label = labels[index] ?? "";
@@ -51,10 +54,11 @@ export async function profileColumns(
       concepts: findHeaderConcepts(label),
       cells,
       values,
+      signs: cells.map((cell) => Math.sign(readAmount(cell) ?? 0)),
       fillRatio: values.length / Math.max(1, cells.length),
       dateRatio: getMatchRatio(values, isDate),
       serialRatio: getMatchRatio(values, isSerialCell),
-      amountRatio: getMatchRatio(values, isAmount),
+      amountRatio: getMatchRatio(values, (cell) => readAmount(cell) !== null),
     });
     await task.checkpoint(1);
   }

@@ -10,6 +10,8 @@ export type Rejection = { skipReason: SkipReason } | { errorReason: RowErrorReas
 /** A cell that was meant as a date: it starts with a digit, or ends with one and is short. */
 const DATE_ATTEMPT_PATTERN = /^\d|^.{0,12}\d$/;
 
+const DECIMAL_AMOUNT_PATTERN = /^-?(?:[\d,]+\.|[\d.]+,)\d\d$/;
+
 /** Decides whether a row without a readable date is a broken transaction or no transaction. */
 export function classifyUndatedRow(
   row: TableRow,
@@ -25,6 +27,9 @@ export function classifyUndatedRow(
   if (status && status !== "completed" && hasMoneyCell) return { skipReason: status };
   const exactReason = texts.map(findSummaryReason).find(Boolean);
   if (exactReason) return { skipReason: exactReason };
+  // The figures of a summary table put an amount where a transaction has its date.
+  if (texts.length === 0 && DECIMAL_AMOUNT_PATTERN.test(dateText))
+    return { skipReason: "total_line" };
   if (hasMoneyCell && DATE_ATTEMPT_PATTERN.test(dateText)) return { errorReason: "invalid_date" };
   const looseReason = findSummaryWord(texts[0] ?? "");
   if (looseReason && (hasMoneyCell || dateText !== "")) return { skipReason: looseReason };

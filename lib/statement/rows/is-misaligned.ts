@@ -1,6 +1,6 @@
 import { getMedian } from "@/lib/collections";
 import { isAmountCell } from "../cell-kinds";
-import type { ColumnMapping } from "../column-mapping";
+import { type ColumnMapping, listMoneyColumns } from "../column-mapping";
 import { getCell, getCellText, type StatementTable, type TableRow } from "../statement-table";
 
 const WIDTH_SAMPLE_SIZE = 200;
@@ -21,9 +21,7 @@ export function createMisalignmentTest(
     dataRows.slice(0, WIDTH_SAMPLE_SIZE).map(({ cells }) => cells.length),
   );
   const headerWidth = table.rows[mapping.headerRowIndex ?? -1]?.cells.length ?? usualWidth;
-  const moneyColumns = [mapping.amountColumn, mapping.debitColumn, mapping.creditColumn].filter(
-    (column) => column !== null,
-  );
+  const moneyColumns = listMoneyColumns(mapping);
   return (row) => {
     if (row.cells.length <= headerWidth) return false;
     const isOverflowing =

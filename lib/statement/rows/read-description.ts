@@ -25,12 +25,12 @@ export function readDescription(
   row: TableRow,
   mapping: ColumnMapping,
   amountMinor: number,
-  typeColumns: number[],
+  typeColumn: number | null,
 ): string {
   const counterpartyColumn = amountMinor > 0 ? mapping.payerColumn : mapping.payeeColumn;
   const readColumns = (columns: (number | null)[]) =>
     joinDescription(columns.map((column) => getCellText(row, column)));
   return (
-    readColumns([counterpartyColumn, ...mapping.descriptionColumns]) || readColumns(typeColumns)
+    readColumns([counterpartyColumn, ...mapping.descriptionColumns]) || readColumns([typeColumn])
   );
 }

@@ -1,8 +1,9 @@
 import { memoize } from "@/lib/collections";
 import type { IsoDate } from "@/lib/dates/iso-date";
 import type { ColumnMapping } from "../column-mapping";
+import { getDateText } from "../date-text";
 import { getDataRows, getHeaderLabels } from "../header-row";
-import { parseDate, removeTime } from "../parse-date";
+import { parseDate } from "../parse-date";
 import type { SkipReason } from "../parsed-statement";
 import { getCellText, type StatementTable, type TableRow } from "../statement-table";
 import { findHeaderConcepts } from "../vocabulary/header-concepts";
@@ -29,51 +30,54 @@ export function createRowReader(
   const dataRows = getDataRows(table, mapping.headerRowIndex);
   const defaultCurrency = findDeclaredCurrency(table, mapping, accountCurrency) ?? accountCurrency;
   const headerText = table.rows[mapping.headerRowIndex ?? -1]?.cells.filter(Boolean).join() ?? "";
-  const typeColumns = listTypeColumns(getHeaderLabels(table, mapping.headerRowIndex));
+  const labels = getHeaderLabels(table, mapping.headerRowIndex);
+  const typeColumn = findTypeColumn(labels);
+  // Some banks put an amount that is only reserved in a column of its own.
+  const holdColumn = labels.findIndex((label) => findStatus(label) === "pending");
   const readMoney = createMoneyReader(mapping, { accountCurrency, defaultCurrency, dataRows });
   const readDate = memoize((text: string) =>
     parseDate(text, mapping.dateFormat, table.serialEpoch),
   );
   const readStatus = memoize(findStatus);
-  const readSummaryReason = createSummaryReader(mapping, typeColumns);
+  const readSummaryReason = createSummaryReader(mapping, typeColumn);
   const isMisaligned = createMisalignmentTest(table, mapping, dataRows);
 
   return (row) => {
     const status = readStatus(getCellText(row, mapping.statusColumn));
     if (status && status !== "completed") return { skipReason: status };
-    const date = readDate(removeTime(getCellText(row, mapping.dateColumn)));
+    const date = readDate(getDateText(row, mapping.dateColumn));
     const money = readMoney(row);
     if (date === null) return classifyUndatedRow(row, mapping, money, headerText);
     const summaryReason = readSummaryReason(row);
     if (summaryReason) return { skipReason: summaryReason };
     if (isMisaligned(row)) return { errorReason: "misaligned_columns" };
+    if (money === "missing_amount" && getCellText(row, holdColumn) !== "")
+      return { skipReason: "pending" };
     if (typeof money === "string") return { errorReason: money };
     const { amountMinor, balanceMinor, currency, isCurrencyNamed } = money;
-    const description = readDescription(row, mapping, amountMinor, typeColumns);
+    const description = readDescription(row, mapping, amountMinor, typeColumn);
     const { lineNumber } = row;
     return { lineNumber, date, description, amountMinor, balanceMinor, currency, isCurrencyNamed };
   };
 }
 
-function listTypeColumns(labels: string[]): number[] {
-  return labels
-    .flatMap((label, index) => {
-      const concepts = findHeaderConcepts(label);
-      return concepts.size === 1 && concepts.has("type") ? [index] : [];
-    })
-    .slice(0, 1);
+function findTypeColumn(labels: string[]): number | null {
+  const index = labels
+    .map(findHeaderConcepts)
+    .findIndex((concepts) => concepts.size === 1 && concepts.has("type"));
+  return index < 0 ? null : index;
 }
 
 /** A dated row is a summary when its first text is a marker: a memo "Balance" is a payment. */
 function createSummaryReader(
   mapping: ColumnMapping,
-  typeColumns: number[],
+  typeColumn: number | null,
 ): (row: TableRow) => SkipReason | null {
   const columns = [
     mapping.payeeColumn,
     mapping.payerColumn,
     ...mapping.descriptionColumns,
-    ...typeColumns,
+    typeColumn,
   ];
   const mayBeSummary = memoize(isSummaryPrefix);
   return (row) => {

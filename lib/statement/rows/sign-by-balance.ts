@@ -1,4 +1,4 @@
-import { countMatches, findBest } from "../scoring";
+import { findBest } from "../scoring";
 import type { BalanceEntry } from "./check-balance";
 
 type Step = { entry: BalanceEntry; changeMinor: number };
@@ -20,10 +20,9 @@ export function findAmountsByBalance(entries: BalanceEntry[]): Map<number, numbe
   return new Map(steps.map(({ entry, changeMinor }) => [entry.lineNumber, changeMinor]));
 }
 
-/** Returns whether the balance both rises and falls by the entries' unsigned amounts. */
+/** Returns whether the balance moves by the entries' unsigned amounts, and sometimes falls. */
 export function isSignedByBalance(entries: BalanceEntry[]): boolean {
   const amounts = [...findAmountsByBalance(entries).values()];
-  const riseCount = countMatches(amounts, (amountMinor) => amountMinor > 0);
-  const fallCount = countMatches(amounts, (amountMinor) => amountMinor < 0);
-  return riseCount > 0 && fallCount > 0 && amounts.length >= (entries.length - 1) * 0.8;
+  const hasFall = amounts.some((amountMinor) => amountMinor < 0);
+  return hasFall && amounts.length >= (entries.length - 1) * 0.8;
 }

@@ -1,8 +1,9 @@
 import { groupBy } from "@/lib/collections";
 import { getCurrencyDecimals } from "@/lib/money/currencies";
-import { isTransactionLike } from "../cell-kinds";
-import type { ColumnMapping } from "../column-mapping";
+import { countFilledCells, isTransactionLike } from "../cell-kinds";
+import { type ColumnMapping, isSignedByBalanceColumn } from "../column-mapping";
 import { parseAmount } from "../parse-amount";
+import type { ParsedRow } from "../parsed-row";
 import type { ParsedStatement, SkipReason } from "../parsed-statement";
 import { countMatches, findBest } from "../scoring";
 import {
@@ -20,8 +21,6 @@ import { findDeclaredCurrency } from "./statement-currency";
 
 type StatementBuilder = {
   addRow: (row: TableRow) => void;
-  /** The rows that take part in the running balance, zero amounts included. */
-  entries: RowEntry[];
   build: () => ParsedStatement;
 };
 
@@ -32,6 +31,7 @@ export function createStatementBuilder(
   accountCurrency: string,
 ): StatementBuilder {
   const readRow = createRowReader(table, mapping, accountCurrency);
+  // Zero amounts stay here until the end, because they take part in the running balance.
   const entries: RowEntry[] = [];
   const balanceLines: BalanceEntry[] = [];
   const errors: ParsedStatement["errors"] = [];
@@ -41,8 +41,7 @@ export function createStatementBuilder(
     skipped.push({ lineNumber: row.lineNumber, text: formatRowText(row), reason });
 
   for (const row of table.rows.slice(0, mapping.headerRowIndex ?? 0)) {
-    if (isTransactionLike(row) && row.cells.filter(Boolean).length > 2)
-      skipRow(row, "above_header");
+    if (isTransactionLike(row) && countFilledCells(row) > 2) skipRow(row, "above_header");
   }
 
   function addRow(row: TableRow): void {
@@ -72,19 +71,11 @@ export function createStatementBuilder(
   }
 
   function build(): ParsedStatement {
-    if (mapping.directionColumn !== null && mapping.directionColumn === mapping.balanceColumn) {
+    if (isSignedByBalanceColumn(mapping)) {
       applyBalanceSigns(entries, balanceLines);
     }
     return {
-      rows: entries
-        .filter(({ amountMinor }) => amountMinor !== 0)
-        .map(({ lineNumber, date, description, amountMinor, currency }) => ({
-          lineNumber,
-          date,
-          description,
-          amountMinor,
-          currency,
-        })),
+      rows: entries.filter(({ amountMinor }) => amountMinor !== 0).map(toParsedRow),
       errors,
       skipped,
       balanceCheck: mapping.balanceColumn === null ? { status: "absent" } : checkBalance(entries),
@@ -93,7 +84,17 @@ export function createStatementBuilder(
     };
   }
 
-  return { addRow, entries, build };
+  return { addRow, build };
+}
+
+function toParsedRow({
+  lineNumber,
+  date,
+  description,
+  amountMinor,
+  currency,
+}: RowEntry): ParsedRow {
+  return { lineNumber, date, description, amountMinor, currency };
 }
 
 function readBalanceLine(row: TableRow, mapping: ColumnMapping, currency: string): BalanceEntry {

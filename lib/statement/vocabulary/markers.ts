@@ -62,7 +62,7 @@ export function findSummaryReason(text: string): SkipReason | null {
 export function findDirection(text: string): Direction | null {
   if (text === "-") return "debit";
   if (text === "+") return "credit";
-  if (text.length > MAX_MARKER_LENGTH) return null;
+  if (text.length > MAX_MARKER_LENGTH || /\d/.test(text)) return null;
   const phrase = normalizePhrase(text);
   const lastWord = phrase.slice(phrase.lastIndexOf(" ") + 1);
   const { matchWhole } = getMarkerIndex();

@@ -1,0 +1,75 @@
+import type { ColumnMapping } from "../column-mapping";
+import type { RowEntry } from "../rows/read-row";
+import { countMatches } from "../scoring";
+import { splitAmount } from "../split-amount";
+import { getCellText } from "../statement-table";
+import { findHeaderConcepts } from "../vocabulary/header-concepts";
+import type { HeaderConcept } from "../vocabulary/languages";
+import { type Direction, findDirection, findMarkers } from "../vocabulary/markers";
+import { type DetectionContext, readSampleEntries } from "./detection-context";
+
+/** One "Hotel deposit" among dozens of positive card charges is not income. */
+const MAX_POSITIVE_ROWS_PER_INCOME_ROW = 5;
+
+/** A sampled row with its amount as written, and the direction that a marker gives it. */
+export type WrittenEntry = RowEntry & {
+  amountText: string;
+  direction: Direction | null;
+  /** Whether the marker is in the amount's own cell, as in "12.00 CR". */
+  isMarkedInline: boolean;
+};
+
+export function isPositive({ amountMinor }: RowEntry): boolean {
+  return amountMinor > 0;
+}
+
+export function readWrittenEntries(
+  context: DetectionContext,
+  mapping: ColumnMapping,
+): WrittenEntry[] {
+  const asWritten: ColumnMapping = {
+    ...mapping,
+    spendingSign: "negative",
+    directionColumn: null,
+    feeColumn: null,
+  };
+  const rowsByLine = new Map(context.leadingRows.map((row) => [row.lineNumber, row]));
+  return readSampleEntries(context, asWritten).flatMap((entry) => {
+    const row = rowsByLine.get(entry.lineNumber);
+    if (!row || entry.amountMinor === 0) return [];
+    const amountText = getCellText(row, mapping.amountColumn);
+    const inlineDirection = splitAmount(amountText)?.direction ?? null;
+    const direction = inlineDirection ?? findDirection(getCellText(row, mapping.directionColumn));
+    return [{ ...entry, amountText, direction, isMarkedInline: inlineDirection !== null }];
+  });
+}
+
+function hasLabel({ labels }: DetectionContext, concept: HeaderConcept): boolean {
+  return labels.some((label) => findHeaderConcepts(label).has(concept));
+}
+
+/** Returns whether a negative row reads like the payment of a card's bill. */
+function hasCardPayment(entries: RowEntry[]): boolean {
+  return entries.some(
+    (entry) => !isPositive(entry) && findMarkers(entry.description).has("cardPayment"),
+  );
+}
+
+export function looksLikeCard(context: DetectionContext, entries: RowEntry[]): boolean {
+  return hasCardPayment(entries) || hasLabel(context, "card");
+}
+
+export function countIncomeRows(entries: RowEntry[]): number {
+  return countMatches(
+    entries,
+    (entry) => isPositive(entry) && findMarkers(entry.description).has("income"),
+  );
+}
+
+/** A bank account has a salary among its positive rows, or a payer column; a card has neither. */
+export function looksLikeBankAccount(context: DetectionContext, entries: RowEntry[]): boolean {
+  const hasIncome =
+    countIncomeRows(entries) * MAX_POSITIVE_ROWS_PER_INCOME_ROW >=
+    countMatches(entries, isPositive);
+  return !hasCardPayment(entries) && (hasIncome || hasLabel(context, "payer"));
+}
