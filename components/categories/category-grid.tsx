@@ -5,22 +5,27 @@ import { Pressable, View } from "react-native";
 import { Text } from "@/components/ui/text";
 import { useCategories } from "@/hooks/use-categories";
 import { useHasLargeText } from "@/hooks/use-theme";
+import type { CategoryKey } from "@/lib/categorization/system-categories";
 import { playSelectionHaptic } from "@/lib/haptics";
 import { CategoryTile } from "./category-tile";
 
 type CategoryGridProps = {
   selectedCategoryId: string | undefined;
+  /** A system category that is not offered. */
+  hiddenCategoryKey?: CategoryKey;
   onSelect: (categoryId: string) => void;
 };
 
 /** Every category as a tile to choose from. */
-export function CategoryGrid({ selectedCategoryId, onSelect }: CategoryGridProps): ReactNode {
+export function CategoryGrid(props: CategoryGridProps): ReactNode {
+  const { selectedCategoryId, hiddenCategoryKey, onSelect } = props;
   const { t } = useTranslation();
   const { data: categories = [] } = useCategories();
+  const offeredCategories = categories.filter(({ key }) => key !== hiddenCategoryKey);
   const widthClass = useHasLargeText() ? "w-1/2" : "w-1/3";
   return (
     <View role="radiogroup" aria-label={t("common.category")} className="flex-row flex-wrap">
-      {categories.map((category) => {
+      {offeredCategories.map((category) => {
         const isSelected = category.id === selectedCategoryId;
         return (
           <Pressable
