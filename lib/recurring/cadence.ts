@@ -37,10 +37,14 @@ export function isInCadenceWindow(intervalDays: number, cadence: Cadence): boole
   return intervalDays >= minimumDays && intervalDays <= maximumDays;
 }
 
-export function getNextExpectedDate(lastDate: IsoDate, cadence: Cadence): IsoDate {
+export function addPeriods(date: IsoDate, cadence: Cadence, periodCount: number): IsoDate {
   return cadence === "weekly"
-    ? addDaysToDate(lastDate, 7)
-    : addMonthsToDate(lastDate, 12 / PERIODS[cadence].countPerYear);
+    ? addDaysToDate(date, 7 * periodCount)
+    : addMonthsToDate(date, (12 / PERIODS[cadence].countPerYear) * periodCount);
+}
+
+export function getNextExpectedDate(lastDate: IsoDate, cadence: Cadence): IsoDate {
+  return addPeriods(lastDate, cadence, 1);
 }
 
 /** True when `today` is more than 1.5 periods after `nextExpected`. */

@@ -1,4 +1,4 @@
-import type { IsoDate } from "@/lib/dates/iso-date";
+import { addMonthsToDate, type IsoDate } from "@/lib/dates/iso-date";
 import type { Cadence } from "./cadence";
 import { type Charge, getMedianAmount } from "./charge";
 
@@ -6,6 +6,7 @@ export type PriceChange = { date: IsoDate; previousAmountMinor: number; amountMi
 
 const MAXIMUM_OUTLIER_SHARE = 0.1;
 const RECENT_CHARGE_COUNT = 3;
+const RECENT_CHANGE_MONTH_COUNT = 6;
 
 // A step in a varying bill is measured against a baseline of the preceding charges.
 const MINIMUM_BASELINE_COUNT = 5;
@@ -96,4 +97,12 @@ export function listPriceChanges(charges: Charge[]): PriceChange[] {
     const previousAmountMinor = getRecentAmount(previousLevel);
     return [{ date: first.date, previousAmountMinor, amountMinor: first.amountMinor }];
   });
+}
+
+/** Returns the latest price change, unless it lies more than 6 months before the last charge. */
+export function findRecentPriceChange(charges: Charge[]): PriceChange | null {
+  const change = listPriceChanges(charges).at(-1);
+  const lastCharge = charges.at(-1);
+  if (!change || !lastCharge) return null;
+  return lastCharge.date <= addMonthsToDate(change.date, RECENT_CHANGE_MONTH_COUNT) ? change : null;
 }

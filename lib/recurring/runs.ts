@@ -22,7 +22,7 @@ export const MINIMUM_CHARGE_COUNT = 3;
 
 /** Covers four plans over three periods, and keeps the search linear. */
 const LOOKAHEAD_CHARGE_COUNT = 12;
-const MAXIMUM_PRICE_RATIO = 3;
+export const MAXIMUM_PRICE_RATIO = 3;
 
 // Costs are in days of shift.
 const SKIPPED_PERIOD_COST = 6;

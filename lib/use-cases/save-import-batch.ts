@@ -10,6 +10,7 @@ import type { ImportBatch, MappingProfile } from "@/lib/db/schema/imports";
 import type { PreparedRow } from "@/lib/import/prepared-import";
 import { createSubtask, type Task } from "@/lib/tasks/task";
 import { refreshRecurringSeries } from "./refresh-recurring-series";
+import { suggestTransfers } from "./suggest-transfers";
 import type { UseCaseContext } from "./use-case-context";
 
 /** The share of the progress bar that inserting the rows takes. */
@@ -67,6 +68,7 @@ export async function saveImportBatch(
       const id = context.createId();
       await upsertMappingProfile(session, { ...profile, id, accountId, lastUsedAt: importedAt });
     }
+    await suggestTransfers(session, dateRange);
     const seriesTask = createSubtask(task, INSERT_PROGRESS_SHARE, 1);
     await refreshRecurringSeries(context, session, { accountId, normalizedMerchants }, seriesTask);
   });

@@ -1,8 +1,7 @@
 import { index, integer, sqliteTable, text } from "drizzle-orm/sqlite-core";
 import { CADENCES } from "@/lib/recurring/cadence";
+import { SERIES_STATUSES } from "@/lib/recurring/series-status";
 import { accounts } from "./accounts";
-
-const SERIES_STATUSES = ["detected", "confirmed", "dismissed"] as const;
 
 /** Derived from the transactions by `refreshRecurringSeries`. */
 export const recurringSeries = sqliteTable(
