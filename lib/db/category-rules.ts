@@ -25,6 +25,11 @@ export async function deleteCategoryRuleRow(session: Session, ruleId: string): P
   await session.delete(categoryRules).where(eq(categoryRules.id, ruleId));
 }
 
+export async function replaceCategoryRules(session: Session, rules: CategoryRule[]): Promise<void> {
+  await session.delete(categoryRules);
+  for (const rule of rules) await upsertCategoryRule(session, rule);
+}
+
 export async function addRuleHits(
   session: Session,
   hitsByRuleId: ReadonlyMap<string, number>,

@@ -1,6 +1,6 @@
-import { and, eq, gt, gte, lt, lte, type SQL, sql } from "drizzle-orm";
+import { and, eq, gt, gte, lt, lte, or, type SQL, sql } from "drizzle-orm";
 import type { IsoDate } from "@/lib/dates/iso-date";
-import { listSearchTerms } from "@/lib/text/search-index";
+import { listAmountPrefixes, listSearchTerms } from "@/lib/text/search-index";
 import { transactions } from "./schema/transactions";
 
 /** A missing field does not restrict. Every field is a string, so a filter fits in a route. */
@@ -15,6 +15,17 @@ export type TransactionFilter = {
   searchText?: string;
 };
 
+/** A term matches anywhere in the wording, or at the start of the amount: 12.50 is not 112.50. */
+function matchesSearchTerm(term: string): SQL | undefined {
+  const { searchIndexText } = transactions;
+  const wording = sql`substr(${searchIndexText}, instr(${searchIndexText}, char(10)))`;
+  // instr() has no wildcards, so % and _ stay text.
+  return or(
+    sql`instr(${wording}, ${term})`,
+    ...listAmountPrefixes(term).map((prefix) => sql`instr(${searchIndexText}, ${prefix}) = 1`),
+  );
+}
+
 /** Lists and analysis share this condition, so a total equals the list that it opens. */
 export function matchesFilter(filter: TransactionFilter): SQL | undefined {
   const { accountId, categoryId, normalizedMerchant, recurringSeriesId } = filter;
@@ -28,9 +39,6 @@ export function matchesFilter(filter: TransactionFilter): SQL | undefined {
     endDate ? lte(transactions.date, endDate) : undefined,
     direction === "out" ? lt(transactions.amountMinor, 0) : undefined,
     direction === "in" ? gt(transactions.amountMinor, 0) : undefined,
-    // instr() has no wildcards, so % and _ stay text.
-    ...listSearchTerms(searchText).map(
-      (term) => sql`instr(${transactions.searchIndexText}, ${term})`,
-    ),
+    ...listSearchTerms(searchText).map(matchesSearchTerm),
   );
 }

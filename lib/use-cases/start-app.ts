@@ -1,6 +1,7 @@
 import { openDatabase } from "@/lib/db/open-database";
 import type { Result } from "@/lib/result";
 import type { AppServices } from "@/lib/services/app-services";
+import { upgradeMerchantKeys } from "./upgrade-merchant-keys";
 import type { UseCaseContext } from "./use-case-context";
 
 /** Opens the database and brings it up to date. A failure never resets the stored data. */
@@ -13,5 +14,6 @@ export async function startApp(
   if (!result.ok) return result;
   const { getCurrentTime, createId } = services;
   const context = { database: result.value, getCurrentTime, createId };
+  await upgradeMerchantKeys(context);
   return { ok: true, value: context };
 }

@@ -1,0 +1,53 @@
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { CategoryGrid } from "@/components/categories/category-grid";
+import { Button } from "@/components/ui/button";
+import { Sheet } from "@/components/ui/sheet";
+import { SwitchRow } from "@/components/ui/switch-row";
+import { useCategorizeWithUndo, useSimilarTransactions } from "@/hooks/use-categorize-transaction";
+import { sumBy } from "@/lib/collections";
+import type { Transaction } from "@/lib/db/schema/transactions";
+
+/** Says what "Apply to similar" changes. Undefined until the transactions are counted. */
+function useSimilarHint(transaction: Transaction, categoryId: string): string | undefined {
+  const { t } = useTranslation();
+  const { data: similar } = useSimilarTransactions(transaction);
+  if (!similar) return undefined;
+  const name = transaction.merchantName;
+  const changedGroups = similar.categoryCounts.filter((group) => group.categoryId !== categoryId);
+  const count = sumBy(changedGroups, (group) => group.transactionCount);
+  if (count === 0) return t("transactions.similar.futureOnly", { name });
+  const scope = similar.hasOtherMerchants ? "severalMerchants" : "sameMerchant";
+  return t(`transactions.similar.${scope}`, { name, count });
+}
+
+type CategorySheetProps = { transaction: Transaction; onClose: () => void };
+
+export function CategorySheet({ transaction, onClose }: CategorySheetProps): ReactNode {
+  const { t } = useTranslation();
+  const [categoryId, setCategoryId] = useState(transaction.categoryId);
+  const [appliesToSimilar, setAppliesToSimilar] = useState(true);
+  const similarHint = useSimilarHint(transaction, categoryId);
+  const { mutate: categorize, isPending } = useCategorizeWithUndo(transaction.merchantName);
+  return (
+    <Sheet title={t("common.category")} onClose={onClose}>
+      <CategoryGrid selectedCategoryId={categoryId} onSelect={setCategoryId} />
+      <View className="-mx-4 -my-2">
+        <SwitchRow
+          title={t("transactions.similar.title")}
+          subtitle={similarHint}
+          isOn={appliesToSimilar}
+          onChange={setAppliesToSimilar}
+        />
+      </View>
+      <Button
+        label={t("common.save")}
+        isLoading={isPending}
+        onPress={() =>
+          categorize({ id: transaction.id, categoryId, appliesToSimilar }, { onSuccess: onClose })
+        }
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,59 @@
+import { router } from "expo-router";
+import Trash from "lucide-react-native/icons/trash";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Banner } from "@/components/ui/banner";
+import { Button } from "@/components/ui/button";
+import { ListSkeleton, Skeleton } from "@/components/ui/skeleton";
+import type { TransactionDetail } from "@/lib/db/transactions";
+import { DetailSummary } from "./detail-summary";
+import { EditCard } from "./edit-card";
+import { LinksCard } from "./links-card";
+import { StatementCard } from "./statement-card";
+
+type DetailContentProps = { detail: TransactionDetail; isDeleting: boolean; onDelete: () => void };
+
+export function DetailContent({ detail, isDeleting, onDelete }: DetailContentProps): ReactNode {
+  const { t } = useTranslation();
+  const { currency } = detail.transaction;
+  return (
+    <>
+      <DetailSummary detail={detail} />
+      {detail.baseAmountMinor === null && (
+        <Banner
+          icon={TriangleAlert}
+          tone="warning"
+          message={t("transactions.detail.missingRate", { currency })}
+          detail={t("transactions.detail.missingRateHint")}
+          onPress={() => router.push({ pathname: "/settings/rates", params: { currency } })}
+        />
+      )}
+      <EditCard detail={detail} />
+      <LinksCard detail={detail} />
+      <StatementCard detail={detail} />
+      <Button
+        variant="ghostDestructive"
+        icon={Trash}
+        label={t("transactions.detail.delete")}
+        isLoading={isDeleting}
+        onPress={onDelete}
+      />
+    </>
+  );
+}
+
+export function DetailSkeleton(): ReactNode {
+  return (
+    <>
+      <View className="items-center gap-3 pb-2">
+        <Skeleton className="h-14 w-14" />
+        <Skeleton className="h-4 w-32" />
+        <Skeleton className="h-8 w-40" />
+        <Skeleton className="h-3 w-44" />
+      </View>
+      <ListSkeleton rowCount={3} />
+    </>
+  );
+}

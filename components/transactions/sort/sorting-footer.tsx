@@ -1,0 +1,61 @@
+import Undo2 from "lucide-react-native/icons/undo-2";
+import { type ReactNode, useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { AccessibilityInfo, View } from "react-native";
+import { Button } from "@/components/ui/button";
+import { Text } from "@/components/ui/text";
+import { useCategory } from "@/hooks/use-categories";
+import type { MerchantSorting, SortingStep } from "@/hooks/use-merchant-sorting";
+import { goBack } from "@/lib/navigation";
+
+/** Takes the place of a toast, which would cover the categories of the next merchant. */
+function StepResult({ step: { merchant, change } }: { step: SortingStep }): ReactNode {
+  const { t } = useTranslation();
+  const name = merchant.merchantName;
+  const category = useCategory(change?.categoryId)?.name;
+  const message = change
+    ? t("transactions.similar.ruleToast", { name, category })
+    : t("transactions.sort.skippedMerchant", { name });
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
+  return (
+    <Text
+      variant="caption"
+      tone="mutedForeground"
+      numberOfLines={1}
+      ellipsizeMode="middle"
+      className="-mt-1 text-center"
+    >
+      {message}
+    </Text>
+  );
+}
+
+export function SortingFooter({ sorting }: { sorting: MerchantSorting }): ReactNode {
+  const { t } = useTranslation();
+  const { currentMerchant, lastStep, undoLastStep, skipMerchant } = sorting;
+  return (
+    <>
+      {lastStep && <StepResult step={lastStep} />}
+      <View className="flex-row gap-3">
+        <Button
+          variant="secondary"
+          icon={Undo2}
+          label={t("common.undo")}
+          isDisabled={!lastStep}
+          onPress={undoLastStep}
+          className="flex-1"
+        />
+        <Button
+          variant={currentMerchant ? "secondary" : "primary"}
+          label={t(currentMerchant ? "transactions.sort.skip" : "transactions.sort.done")}
+          onPress={currentMerchant ? skipMerchant : goBack}
+          className="flex-1"
+        />
+      </View>
+    </>
+  );
+}
