@@ -1,15 +1,13 @@
 import type { ReactNode } from "react";
-import { Screen, ScrollContent, TabHeader } from "@/components/ui/screen";
-import { SummarySkeleton } from "@/components/ui/skeleton";
+import { ImportWizard } from "@/components/import/import-wizard";
+import { OverlayHost } from "@/components/ui/overlay-host";
 
 export { RouteErrorBoundary as ErrorBoundary } from "@/components/ui/route-error-boundary";
 
 export default function ImportRoute(): ReactNode {
   return (
-    <Screen header={<TabHeader title="Import" />}>
-      <ScrollContent>
-        <SummarySkeleton />
-      </ScrollContent>
-    </Screen>
+    <OverlayHost>
+      <ImportWizard />
+    </OverlayHost>
   );
 }

@@ -1,10 +1,10 @@
 import { z } from "zod";
 import { foldText } from "@/lib/text/fold-text";
 
-export const MAX_ACCOUNT_NAME_LENGTH = 40;
+const MAX_ACCOUNT_NAME_LENGTH = 40;
 
 /** Each message is an i18n key. */
-export const accountNameSchema = z
+const accountNameSchema = z
   .string()
   .trim()
   .min(1, "import.account.errors.nameRequired")
@@ -17,4 +17,12 @@ export function createUniqueAccountNameSchema(existingNames: readonly string[]):
     (name) => !foldedNames.has(foldText(name)),
     "import.account.errors.nameTaken",
   );
+}
+
+export type NewAccountValues = { name: string; currency: string };
+
+export function createNewAccountSchema(
+  existingNames: readonly string[],
+): z.ZodType<NewAccountValues, NewAccountValues> {
+  return z.object({ name: createUniqueAccountNameSchema(existingNames), currency: z.string() });
 }

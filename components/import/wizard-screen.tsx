@@ -1,0 +1,88 @@
+import ChevronLeft from "lucide-react-native/icons/chevron-left";
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import X from "lucide-react-native/icons/x";
+import { type ReactNode, useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { AccessibilityInfo, View } from "react-native";
+import { useDispatch } from "react-redux";
+import { Banner } from "@/components/ui/banner";
+import { ConfirmDialog } from "@/components/ui/confirm-dialog";
+import { IconButton } from "@/components/ui/icon-button";
+import { Screen, StackHeader } from "@/components/ui/screen";
+import { useBackHandler } from "@/hooks/use-back-handler";
+import { useImportTask } from "@/hooks/use-import-task";
+import { goBack } from "@/lib/navigation";
+import { stepOpened, WIZARD_STEPS } from "@/store/import-wizard-slice";
+import { useAppSelector } from "@/store/store";
+import { ProgressCard } from "./progress-card";
+import { StepIndicator } from "./step-indicator";
+
+/** Stays above the step's scrolling content, so that it is seen wherever the user has scrolled. */
+function WizardError({ message }: { message: string }): ReactNode {
+  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  return (
+    <View className="px-5 pt-1 pb-3">
+      <Banner icon={CircleAlert} tone="negative" message={message} />
+    </View>
+  );
+}
+
+/** The frame of every step: header, step indicator, inline error, progress and going back. */
+export function WizardScreen(props: { footer?: ReactNode; children: ReactNode }): ReactNode {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const { progress, errorKey, cancelTask, setErrorKey } = useImportTask();
+  const { source, step, newAccount, categoryChoices } = useAppSelector(
+    (state) => state.importWizard,
+  );
+  const [isDiscardOpen, setIsDiscardOpen] = useState(false);
+  const steps = WIZARD_STEPS[step === "source" ? "file" : source];
+  const previousStep = steps[steps.indexOf(step) - 1];
+  const activity = progress?.activity === "picking" ? undefined : progress?.activity;
+
+  function stepBack(): void {
+    setErrorKey(null);
+    if (activity) cancelTask();
+    else if (previousStep) dispatch(stepOpened(previousStep));
+    else if (newAccount.name.trim() !== "" || categoryChoices.length > 0) setIsDiscardOpen(true);
+    else goBack();
+  }
+  useBackHandler(stepBack);
+
+  const backButton = (
+    <IconButton
+      icon={previousStep ? ChevronLeft : X}
+      label={t(previousStep ? "common.back" : "common.close")}
+      onPress={stepBack}
+    />
+  );
+  const header = (
+    <>
+      <StackHeader title={t("import.title")} leading={backButton} />
+      <StepIndicator steps={steps} currentStep={step} />
+      {errorKey && <WizardError message={t(errorKey)} />}
+    </>
+  );
+  return (
+    <Screen header={header} footer={props.footer}>
+      {props.children}
+      {progress && activity && (
+        <ProgressCard
+          label={t(`import.progress.${activity}`)}
+          fraction={progress.fraction}
+          onCancel={cancelTask}
+        />
+      )}
+      {isDiscardOpen && (
+        <ConfirmDialog
+          title={t("import.discard.title")}
+          message={t("import.discard.message")}
+          confirmLabel={t("import.discard.confirm")}
+          cancelLabel={t("import.discard.cancel")}
+          onConfirm={goBack}
+          onCancel={() => setIsDiscardOpen(false)}
+        />
+      )}
+    </Screen>
+  );
+}
