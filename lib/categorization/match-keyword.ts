@@ -30,15 +30,16 @@ export function createKeywordMatcher(
 /** Sorts by rank. Within a rank the leftmost wins, since a name comes before its address. */
 function rankMatches(matches: KeywordMatch[]): Keyword[] {
   return matches
-    .filter((match) => !matches.some((other) => isInside(match, other)))
+    .filter((match) => !matches.some((other) => isOverridden(match, other)))
     .map(({ keyword }) => keyword)
     .filter(({ categoryKey }) => categoryKey !== "uncategorised")
     .sort((left, right) => getRank(left) - getRank(right));
 }
 
-function isInside(inner: KeywordMatch, outer: KeywordMatch): boolean {
-  const isShorter = inner.end - inner.start < outer.end - outer.start;
-  return isShorter && outer.start <= inner.start && inner.end <= outer.end;
+/** The longer of two overlapping phrases wins: "uber eats" over "uber". */
+function isOverridden(match: KeywordMatch, other: KeywordMatch): boolean {
+  const isShorter = match.end - match.start < other.end - other.start;
+  return isShorter && other.start < match.end && match.start < other.end;
 }
 
 function getRank({ categoryKey, strength }: Keyword): number {

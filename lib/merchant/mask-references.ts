@@ -1,6 +1,7 @@
 const WORDING_PATTERN = /[A-Za-z]{3}|[^ -~]/;
-// A merchant category code stays, since it says what the merchant sells.
-const REFERENCE_PATTERN = /\b(?=\d)(?:(?<=REF )\w+|(?<!MCC\W{0,2})\d{4,})/gi;
+// A code after REF, or a number of 4 or more digits that is not a merchant category code. The
+// pattern opens with the digit, not the lookbehind, so that the engine can skip to digits.
+const REFERENCE_PATTERN = /\d(?<=\b\d)(?:(?<=REF \d)\w*|(?<!MCC\W{0,2}\d)\d{3,})/gi;
 const DATE_PATTERN = /\b\d\d(?:[./:-]\d\d){1,2}\b/g;
 
 /**

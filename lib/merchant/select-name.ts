@@ -3,7 +3,9 @@ import { LOCATION_CODES } from "./vocabulary";
 
 export const MAXIMUM_TOKEN_COUNT = 3;
 
-const FIELD_SEPARATOR_PATTERN = /[,;:|/\\(·•\n\t>]|\s-|-\s|\s\s/;
+/** The statement reader puts this between the counterparty and the memo. */
+const COLUMN_SEPARATOR = "·";
+const FIELD_SEPARATOR_PATTERN = /[,;:|/\\(•\n\t>]|\s-|-\s|\s\s/;
 
 /** Returns the tokens that name the merchant, or none when `tokens` is only channel wording. */
 export function selectName(tokens: Token[]): Token[] {
@@ -16,8 +18,13 @@ export function selectName(tokens: Token[]): Token[] {
     const isNameAhead = token.kind === "channel" && tokens[index + 1]?.kind === "connector";
     index = isNameAhead ? findNameStart(tokens, index) : index + 1;
   }
-  while (name.length > 1 && name.at(-1)?.kind === "connector") name.pop();
+  while (name.length > 1 && isTrailingConnector(name.at(-1))) name.pop();
   return name;
+}
+
+/** A single letter stays, as in "Triple Z". */
+function isTrailingConnector(token: Token | undefined): boolean {
+  return token?.kind === "connector" && token.folded.length > 1;
 }
 
 /** Whether `token` is never part of a name. */
@@ -52,6 +59,7 @@ function isPrefix(tokens: Token[], index: number): boolean {
 }
 
 function isNameEnd(name: Token[], token: Token, tokens: Token[], index: number): boolean {
+  if (name.length > 0 && token.separator.includes(COLUMN_SEPARATOR)) return true;
   if (isIncomplete(name, token)) return false;
 
   // A single word before channel wording or punctuation may be channel wording that no list has.
