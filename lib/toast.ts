@@ -14,3 +14,7 @@ export function showToast(message: string, { type = "success", action }: ToastOp
   Toast.show({ type, text1: message, props: { action }, visibilityTime });
   AccessibilityInfo.announceForAccessibility(message);
 }
+
+export function hideToast(): void {
+  Toast.hide();
+}

@@ -35,7 +35,8 @@ export function CardSegment({ children, isFirst, isLast }: CardSegmentProps): Re
       className={cx(
         "overflow-hidden border-border border-x border-t bg-card",
         isFirst && "rounded-t-card",
-        isLast && "rounded-b-card border-b",
+        // Equal heights: FlashList ignores a change of 1 point when it recycles a row.
+        isLast ? "rounded-b-card border-b" : "pb-px",
       )}
     >
       {children}

@@ -13,6 +13,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useBackHandler } from "@/hooks/use-back-handler";
 import { usePalette } from "@/hooks/use-theme";
 import { RADII } from "@/lib/theme/tokens";
+import { hideToast } from "@/lib/toast";
 import { IconButton } from "./icon-button";
 import { Text } from "./text";
 
@@ -49,6 +50,8 @@ function SheetHandle(): ReactNode {
 type SheetProps = {
   title: string;
   onClose: () => void;
+  /** Runs when the opening animation ends, which is the time to focus an input. */
+  onOpen?: () => void;
   /** Keeps the sheet at full height, for content that changes as the user searches. */
   isFullHeight?: boolean;
   children: ReactNode;
@@ -59,7 +62,8 @@ type SheetProps = {
  * Each opening mounts a new sheet, because dismissing a hidden BottomSheetModal disables it.
  * The content renders at the nearest `OverlayHost` and sees no context provided below that.
  */
-export function Sheet({ title, onClose, isFullHeight = false, children }: SheetProps): ReactNode {
+export function Sheet(props: SheetProps): ReactNode {
+  const { title, onClose, onOpen, isFullHeight = false, children } = props;
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
@@ -70,6 +74,8 @@ export function Sheet({ title, onClose, isFullHeight = false, children }: SheetP
   useEffect(() => {
     isMountedRef.current = true;
     Keyboard.dismiss();
+    // A toast would cover the sheet's main button.
+    hideToast();
     modalRef.current?.present();
     return () => {
       isMountedRef.current = false;
@@ -81,6 +87,7 @@ export function Sheet({ title, onClose, isFullHeight = false, children }: SheetP
       ref={modalRef}
       // The library also reports the end of the closing animation that follows an unmount.
       onDismiss={() => isMountedRef.current && onClose()}
+      onChange={(index) => index === 0 && onOpen?.()}
       stackBehavior="push"
       topInset={top + TOP_GAP}
       enableDynamicSizing={!isFullHeight}
