@@ -1,3 +1,4 @@
+import { cx } from "class-variance-authority";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
@@ -13,6 +14,8 @@ type ConfirmDialogProps = {
   /** "Cancel" by default. */
   cancelLabel?: string;
   isLoading?: boolean;
+  /** For the second of two dialogs, so that a double tap on the first cannot confirm both. */
+  isCancelFirst?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
 };
@@ -32,17 +35,19 @@ export function ConfirmDialog(props: ConfirmDialogProps): ReactNode {
             <Text tone="mutedForeground" className="pb-3">
               {message}
             </Text>
-            <Button
-              variant="destructive"
-              label={confirmLabel}
-              isLoading={isLoading}
-              onPress={onConfirm}
-            />
-            <Button
-              variant="secondary"
-              label={cancelLabel ?? t("common.cancel")}
-              onPress={onCancel}
-            />
+            <View className={cx("gap-2", props.isCancelFirst && "flex-col-reverse")}>
+              <Button
+                variant="destructive"
+                label={confirmLabel}
+                isLoading={isLoading}
+                onPress={onConfirm}
+              />
+              <Button
+                variant="secondary"
+                label={cancelLabel ?? t("common.cancel")}
+                onPress={onCancel}
+              />
+            </View>
           </View>
         </ScrollView>
       </Dialog>

@@ -1,6 +1,6 @@
 import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
-import { type ReactNode, use } from "react";
-import { View } from "react-native";
+import { type ReactNode, type Ref, use } from "react";
+import { type TextInput as NativeTextInput, View } from "react-native";
 import { TextInput, type TextInputProps } from "react-native-paper";
 import { useAppColorScheme, usePalette } from "@/hooks/use-theme";
 import { RADII } from "@/lib/theme/tokens";
@@ -12,6 +12,7 @@ const renderSheetInput: TextInputProps["render"] = (inputProps) => (
 );
 
 type TextFieldProps = Omit<TextInputProps, "label" | "error" | "mode" | "render" | "ref"> & {
+  ref?: Ref<NativeTextInput>;
   label: string;
   errorMessage?: string;
   /** Shown below the field while it has no error. */
