@@ -28,6 +28,7 @@ const unitProject = {
   displayName: "unit",
   testEnvironment: "node",
   testMatch: ["<rootDir>/test/**/*.test.ts"],
+  transform: { "\\.(m?js|tsx?)$": "babel-jest" },
   transformIgnorePatterns: [esmPattern],
   setupFiles: ["<rootDir>/test/support/remove-non-hermes-apis.ts"],
 };

@@ -25,7 +25,15 @@ export function openSeries(id: string): void {
 }
 
 /** Without `month` and `accountId`, the screen shows the latest month of all accounts. */
-type AnalysisParameters = { month?: string; accountId?: string };
+export type AnalysisParameters = { month?: string; accountId?: string };
+
+export function openCategories(parameters: AnalysisParameters): void {
+  router.push({ pathname: "/categories", params: parameters });
+}
+
+export function openTopExpenses(parameters: AnalysisParameters & { grouping?: "merchants" }): void {
+  router.push({ pathname: "/top-expenses", params: parameters });
+}
 
 export function openCategory(id: string, parameters: AnalysisParameters = {}): void {
   router.push({ pathname: "/category/[id]", params: { id, ...parameters } });

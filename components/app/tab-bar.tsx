@@ -12,7 +12,7 @@ import { Icon } from "@/components/ui/icon";
 import { Text, type Tone } from "@/components/ui/text";
 import { openImport } from "@/lib/navigation";
 
-const ITEM_CLASSES = "h-14 flex-1 items-center justify-end gap-1 pb-1.5 active:opacity-70";
+const ITEM_CLASSES = "h-14 min-w-11 grow items-center justify-end gap-1 pb-1.5 active:opacity-70";
 
 const TAB_ICONS = {
   index: ChartPie,
@@ -27,7 +27,7 @@ function TabLabel({ name, tone }: { name: TabName | "import"; tone: Tone }): Rea
   const { t } = useTranslation();
   // Five labels share the width, so like the system's tab bars they keep their size.
   return (
-    <Text variant="micro" tone={tone} allowFontScaling={false} className="-mx-2">
+    <Text variant="micro" tone={tone} allowFontScaling={false}>
       {t(`common.tabs.${name}`)}
     </Text>
   );
@@ -59,7 +59,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
         {renderTab("index")}
         {renderTab("transactions")}
       </View>
-      <Pressable role="button" onPress={openImport} className={ITEM_CLASSES}>
+      <Pressable role="button" onPress={openImport} className={`${ITEM_CLASSES} basis-0`}>
         <View className="absolute bottom-6 h-[52px] w-[52px] items-center justify-center rounded-full bg-primary">
           <Icon icon={Plus} size={26} tone="onPrimary" />
         </View>

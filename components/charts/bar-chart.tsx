@@ -47,9 +47,13 @@ type BarChartProps = {
   /** Drawn as a dotted line, such as the average. */
   referenceValue?: number | null;
   onSelect?: (key: string) => void;
+  /** A radio bar becomes the selected one; a button bar opens another screen. */
+  selectionRole?: "radio" | "button";
 };
 
-export function BarChart({ bars, color, referenceValue, onSelect }: BarChartProps): ReactNode {
+export function BarChart(props: BarChartProps): ReactNode {
+  const { bars, color, referenceValue, onSelect, selectionRole = "radio" } = props;
+  const role = onSelect ? selectionRole : "img";
   const palette = usePalette();
   const maxValue = Math.max(1, referenceValue ?? 0, ...bars.map(({ value }) => value));
   const getHeight = scaleLinear([0, maxValue], [0, PLOT_HEIGHT - 1]);
@@ -86,10 +90,10 @@ export function BarChart({ bars, color, referenceValue, onSelect }: BarChartProp
         {bars.map((bar) => (
           <Pressable
             key={bar.key}
-            role={onSelect ? "radio" : "img"}
+            role={role}
             aria-label={bar.accessibilityLabel}
-            aria-checked={onSelect ? bar.isHighlighted : undefined}
-            focusable={onSelect !== undefined}
+            aria-checked={role === "radio" ? bar.isHighlighted : undefined}
+            tabIndex={onSelect ? 0 : -1}
             onPress={
               onSelect &&
               (() => {

@@ -34,23 +34,31 @@ export function ListRow(props: ListRowProps): ReactNode {
   const content = (
     <>
       {leading}
-      <View className="flex-1">
-        <View className="flex-row flex-wrap items-center gap-x-1.5">
-          <Text variant="rowTitle" tone={titleTone} numberOfLines={lineCount} className="shrink">
-            {title}
-          </Text>
-          {titleAccessory}
+      {/* A value too wide to leave the title room wraps below it; an amount never truncates. */}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
+        <View className={cx("shrink grow", hasLargeText ? "basis-full" : "basis-20")}>
+          <View className="flex-row flex-wrap items-center gap-x-1.5">
+            <Text variant="rowTitle" tone={titleTone} numberOfLines={lineCount} className="shrink">
+              {title}
+            </Text>
+            {titleAccessory}
+          </View>
+          {typeof subtitle === "string" ? (
+            <Text variant="caption" tone="mutedForeground" numberOfLines={lineCount}>
+              {subtitle}
+            </Text>
+          ) : (
+            subtitle
+          )}
         </View>
-        {typeof subtitle === "string" ? (
-          <Text variant="caption" tone="mutedForeground" numberOfLines={lineCount}>
-            {subtitle}
-          </Text>
-        ) : (
-          subtitle
+        {value && (
+          <View
+            className={cx("max-w-full", hasLargeText ? "items-start pt-1" : "ml-auto items-end")}
+          >
+            {value}
+          </View>
         )}
-        {hasLargeText && value && <View className="items-start pt-1">{value}</View>}
       </View>
-      {!hasLargeText && value && <View className="items-end">{value}</View>}
       {trailing}
       {hasChevron && (
         <View className="-mx-1">

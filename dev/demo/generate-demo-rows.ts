@@ -1,12 +1,21 @@
 import { sumBy } from "@/lib/collections";
 import { addDaysToDate, getDayOfMonth, type IsoDate } from "@/lib/dates/iso-date";
-import { addMonthsToMonth, getMonth, getMonthRange, listMonths } from "@/lib/dates/iso-month";
+import {
+  addMonthsToMonth,
+  getDateInMonth,
+  getMonth,
+  getMonthRange,
+  listMonths,
+} from "@/lib/dates/iso-month";
 import { createRandom, type Random } from "../random";
 import { type DemoAccountName, OCCASIONAL_PAYEES, SCHEDULED_PAYEES } from "./payees";
 
 const MONTH_COUNT = 15;
 const SEED = 11;
 const REPAYMENT_DAY = 4;
+const TOP_UP_AGES_IN_DAYS = [52, 131];
+
+export const TOP_UP_MINOR = 15_000;
 
 export type DemoRow = {
   account: DemoAccountName;
@@ -31,20 +40,29 @@ function generateMonthRows(month: string, monthsAgo: number, random: Random): De
   return [...scheduledRows, ...occasionalRows];
 }
 
-/** Both sides of the transfer that pays off one month's card spending in the next month. */
-function generateRepayment(month: string, monthRows: DemoRow[]): DemoRow[] {
-  const cardRows = monthRows.filter(({ account }) => account === "Credit card");
-  const amountMinor = sumBy(cardRows, (row) => row.amountMinor);
-  const date = addDaysToDate(`${addMonthsToMonth(month, 1)}-01`, REPAYMENT_DAY - 1);
+/** Both sides of a transfer from the current account to the card. */
+function generateCardTransfer(date: IsoDate, amountMinor: number): DemoRow[] {
   return [
-    { account: "Checking", date, description: "CREDIT CARD REPAYMENT #", amountMinor },
+    {
+      account: "Checking",
+      date,
+      description: "CREDIT CARD REPAYMENT #",
+      amountMinor: -amountMinor,
+    },
     {
       account: "Credit card",
       date: addDaysToDate(date, 1),
       description: "PAYMENT RECEIVED THANK YOU",
-      amountMinor: -amountMinor,
+      amountMinor,
     },
   ];
+}
+
+/** Pays off one month's card spending in the next month. */
+function generateRepayment(month: string, monthRows: DemoRow[]): DemoRow[] {
+  const cardRows = monthRows.filter(({ account }) => account === "Credit card");
+  const date = getDateInMonth(addMonthsToMonth(month, 1), REPAYMENT_DAY);
+  return generateCardTransfer(date, -sumBy(cardRows, (row) => row.amountMinor));
 }
 
 /** Returns 14 whole months and the current one up to `today`, oldest first. */
@@ -55,6 +73,11 @@ export function generateDemoRows(today: IsoDate): DemoRow[] {
       const monthRows = generateMonthRows(month, MONTH_COUNT - 1 - index, random);
       return [...monthRows, ...generateRepayment(month, monthRows)];
     })
+    .concat(
+      TOP_UP_AGES_IN_DAYS.flatMap((age) =>
+        generateCardTransfer(addDaysToDate(today, -age), TOP_UP_MINOR),
+      ),
+    )
     .filter(({ date }) => date <= today)
     .map((row) => {
       const reference = String(random.getInteger(1000, 9999));

@@ -1,11 +1,13 @@
 import { toIsoDate } from "@/lib/dates/iso-date";
 import { upsertExchangeRate } from "@/lib/db/exchange-rates";
+import { listTransferSuggestions } from "@/lib/db/transfer-suggestions";
 import { completeOnboarding } from "@/lib/use-cases/complete-onboarding";
+import { setTransferStatus } from "@/lib/use-cases/set-transfer-status";
 import type { UseCaseContext } from "@/lib/use-cases/use-case-context";
 import { createAccount } from "../create-context";
 import { createStatementFile } from "../create-statement-file";
 import { importStatement } from "../import-statement";
-import { generateDemoRows } from "./generate-demo-rows";
+import { generateDemoRows, TOP_UP_MINOR } from "./generate-demo-rows";
 import type { DemoAccountName } from "./payees";
 
 const DEMO_ACCOUNTS: { name: DemoAccountName; currency: string; fileName: string }[] = [
@@ -13,6 +15,13 @@ const DEMO_ACCOUNTS: { name: DemoAccountName; currency: string; fileName: string
   { name: "Credit card", currency: "EUR", fileName: "card-statement.csv" },
   { name: "US account", currency: "USD", fileName: "us-account.csv" },
 ];
+
+/** Leaves the small top-ups of the card as the transfers that are still to review. */
+async function excludeCardRepayments(context: UseCaseContext): Promise<void> {
+  const suggestions = await context.database.read(listTransferSuggestions);
+  const pairs = suggestions.filter(({ incoming }) => incoming.amountMinor !== TOP_UP_MINOR);
+  await setTransferStatus(context, { pairs, status: "confirmed" });
+}
 
 /** Fills an empty database through the app's own import code. */
 export async function loadDemoData(context: UseCaseContext): Promise<void> {
@@ -31,4 +40,5 @@ export async function loadDemoData(context: UseCaseContext): Promise<void> {
       updatedAt: now.toISOString(),
     }),
   );
+  await excludeCardRepayments(context);
 }

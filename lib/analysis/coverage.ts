@@ -45,3 +45,17 @@ export function listLaggingAccounts(
       accounts.some((other) => !reachesDate(endDate, other.coverage.endDate)),
   );
 }
+
+/** Returns the accounts that count in `month` but start too late to be compared with the month before. */
+export function listRecentAccounts(
+  accounts: readonly CoveredAccount[],
+  month: IsoMonth,
+): CoveredAccount[] {
+  const previousStartDate = getMonthRange(month, 2).startDate;
+  const hasPreviousMonth = ({ coverage }: CoveredAccount): boolean =>
+    reachesDate(previousStartDate, coverage.startDate);
+  if (!accounts.some(hasPreviousMonth)) return [];
+  return accounts.filter(
+    (account) => !hasPreviousMonth(account) && getMonth(account.coverage.startDate) <= month,
+  );
+}

@@ -3,7 +3,7 @@ import type { ComparisonKind } from "@/lib/analysis/comparison";
 import { type CoveredAccount, getCutoffDay } from "@/lib/analysis/coverage";
 import type { MonthlyTotal } from "@/lib/analysis/monthly-total";
 import { getEnclosingRange } from "@/lib/dates/iso-date";
-import { getMonthRange, type IsoMonth, listMonths } from "@/lib/dates/iso-month";
+import { getEarlierMonth, getMonthRange, type IsoMonth, listMonths } from "@/lib/dates/iso-month";
 import { listAccounts } from "@/lib/db/accounts";
 import type { AmountSql } from "@/lib/db/amount-sql";
 import type { Session } from "@/lib/db/database";
@@ -39,10 +39,9 @@ export async function loadAnalysisScope(
   const [latestMonth] = monthsWithData;
   if (!latestMonth) return null;
 
-  const limitToData = (month = latestMonth): IsoMonth =>
-    month > latestMonth ? latestMonth : month;
-  const month = limitToData(selection.month);
-  const windowEndMonth = getWindowEndMonth(limitToData(selection.windowEndMonth), month);
+  const month = getEarlierMonth(selection.month ?? latestMonth, latestMonth);
+  const currentEndMonth = getEarlierMonth(selection.windowEndMonth ?? latestMonth, latestMonth);
+  const windowEndMonth = getWindowEndMonth(currentEndMonth, month);
   return {
     month,
     accountId: selectedAccount?.id,
@@ -76,4 +75,9 @@ export function loadScopeTotals(
   }
   const filter = { accountId: scope.accountId, categoryId, ...range };
   return listMonthlyTotals(session, amounts, filter, cutoffDays);
+}
+
+/** Returns the selection for another `month`, keeping the account and the chart's position. */
+export function selectMonth(scope: AnalysisScope, month: IsoMonth): AnalysisSelection {
+  return { month, accountId: scope.accountId, windowEndMonth: scope.windowEndMonth };
 }

@@ -24,6 +24,8 @@ export type OverviewReport = {
   netAmountMinor: number;
   /** Their changes are against the usual month. */
   categories: CategorySpending[];
+  /** The last day that those changes cover when the month is incomplete; otherwise null. */
+  baselineCutoffDay: number | null;
   topMerchants: MerchantSpending[];
   topPayments: RankedPayment[];
   days: DailySpending[];
@@ -40,12 +42,14 @@ export async function loadOverviewReport(
   const amounts = await loadAmountSql(session);
   const totals = await loadScopeTotals(session, amounts, scope, USUAL_MONTH);
   const summary = summariseMonth(scope, totals, getPreviousPeriodKind(1));
+  const baselinePlan = planComparison(scope, USUAL_MONTH);
   const filter = getPeriodFilter(scope);
   return {
     scope,
     summary,
     netAmountMinor: summary.incomeMinor - summary.spendingMinor,
-    categories: listCategorySpending(totals, [scope.month], planComparison(scope, USUAL_MONTH)),
+    categories: listCategorySpending(totals, [scope.month], baselinePlan),
+    baselineCutoffDay: baselinePlan?.cutoffDay ?? null,
     topMerchants: await listLargestMerchants(session, amounts, filter, TOP_FIVE),
     topPayments: await loadRankedPayments(session, amounts, filter, TOP_FIVE),
     days: await listDailySpending(session, amounts, filter),

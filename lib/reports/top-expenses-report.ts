@@ -27,6 +27,10 @@ export type RankingSelection = AnalysisSelection & {
 export type RankingEntry =
   ({ kind: "payment" } & RankedPayment) | ({ kind: "merchant" } & MerchantSpending);
 
+export function getEntryKey(entry: RankingEntry): string {
+  return entry.kind === "payment" ? entry.id : entry.normalizedMerchant;
+}
+
 export type TopExpensesPage = {
   scope: AnalysisScope;
   selection: RankingSelection;

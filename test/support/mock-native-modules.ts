@@ -13,6 +13,7 @@ jest.mock("@gorhom/bottom-sheet", () => ({
 }));
 jest.mock("expo-localization", () => ({
   getLocales: () => [{ languageTag: "en-GB", currencyCode: "GBP", regionCode: "GB" }],
+  getCalendars: () => [{ firstWeekday: 2 }],
 }));
 
 // Jest has no layout, so FlashList is told that it has room for about 25 rows.

@@ -1,0 +1,89 @@
+import { getCalendars } from "expo-localization";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable, View } from "react-native";
+import { Text } from "@/components/ui/text";
+import { useFormatters } from "@/hooks/use-formatters";
+import { usePalette } from "@/hooks/use-theme";
+import {
+  buildCalendarWeeks,
+  type CalendarDay,
+  type DailySpending,
+  MAX_INTENSITY,
+} from "@/lib/analysis/calendar-grid";
+import { getDayOfMonth, type IsoDate } from "@/lib/dates/iso-date";
+import type { IsoMonth } from "@/lib/dates/iso-month";
+import { applyOpacity } from "@/lib/theme/tokens";
+
+const OPACITY_BY_INTENSITY = [0, 0.18, 0.34, 0.55, 1];
+/** expo-localization counts weekdays from Sunday as 1. */
+const MONDAY = 2;
+
+type DayCellProps = { day: CalendarDay; onSelect: (date: IsoDate) => void };
+
+function DayCell({ day, onSelect }: DayCellProps): ReactNode {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const { formatDate, formatMoney } = useFormatters();
+  if (!day.isInMonth) return <View className="flex-1 p-0.5" />;
+
+  const hasSpending = day.intensity > 0;
+  const date = formatDate(day.date, "dayMonth");
+  const tint = applyOpacity(palette.primary, OPACITY_BY_INTENSITY[day.intensity] ?? 0);
+  const spendingTone = day.intensity === MAX_INTENSITY ? "onPrimary" : "foreground";
+  return (
+    <Pressable
+      role="button"
+      aria-label={
+        hasSpending
+          ? `${date}, ${formatMoney(day.spendingMinor)}`
+          : t("overview.noSpendingOnDay", { date })
+      }
+      onPress={() => onSelect(day.date)}
+      className="h-11 flex-1 p-0.5 active:opacity-60"
+    >
+      <View
+        className="flex-1 items-center justify-center rounded-[10px]"
+        style={{ backgroundColor: hasSpending ? tint : palette.muted }}
+      >
+        <Text
+          variant="captionStrong"
+          tone={hasSpending ? spendingTone : "mutedForeground"}
+          maxFontSizeMultiplier={1.5}
+        >
+          {getDayOfMonth(day.date)}
+        </Text>
+      </View>
+    </Pressable>
+  );
+}
+
+type CalendarHeatmapProps = {
+  month: IsoMonth;
+  days: DailySpending[];
+  onSelect: (date: IsoDate) => void;
+};
+
+export function CalendarHeatmap({ month, days, onSelect }: CalendarHeatmapProps): ReactNode {
+  const { formatDate } = useFormatters();
+  const firstWeekday = (getCalendars()[0].firstWeekday ?? MONDAY) - 1;
+  const weeks = buildCalendarWeeks(month, days, firstWeekday);
+  return (
+    <View className="-m-1">
+      <View aria-hidden className="flex-row pt-1 pb-2">
+        {weeks[0]?.map(({ date }) => (
+          <Text key={date} variant="micro" tone="mutedForeground" className="flex-1 text-center">
+            {formatDate(date, "weekdayInitial")}
+          </Text>
+        ))}
+      </View>
+      {weeks.map((week) => (
+        <View key={week[0]?.date} className="flex-row">
+          {week.map((day) => (
+            <DayCell key={day.date} day={day} onSelect={onSelect} />
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}

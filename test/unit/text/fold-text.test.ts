@@ -1,0 +1,15 @@
+import { foldText } from "@/lib/text/fold-text";
+
+describe("foldText", () => {
+  it.each([
+    ["CAFÉ Müller", "cafe muller"],
+    ["Straße Łódź Søstrene", "strasse lodz sostrene"],
+    ["İSTANBUL ışık", "istanbul isik"],
+    ["ΚΑΦΈΣ", "καφεσ"],
+    ["ЁЛКА", "елка"],
+    ["ｾﾌﾞﾝ ＡＢＣ", "セブン abc"],
+    ["किराना", "किराना"],
+  ])("folds %s to %s", (text, expected) => {
+    expect(foldText(text)).toBe(expected);
+  });
+});
