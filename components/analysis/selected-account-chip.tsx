@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { AccountFilterChip } from "@/components/accounts/account-filter-chip";
 import { ChipRow } from "@/components/ui/filter-chip";
-import type { AnalysisSelection } from "@/lib/reports/analysis-selection";
+import type { AnalysisSelection } from "@/lib/reports/analysis-scope";
 
 type SelectedAccountChipProps = {
   selection: AnalysisSelection;

@@ -1,4 +1,3 @@
-import { memoize } from "@/lib/collections";
 import { getEnclosingRange, padDateRange } from "@/lib/dates/iso-date";
 import { listCategories } from "@/lib/db/categories";
 import { listCategoryRules, listManualAssignments } from "@/lib/db/category-rules";
@@ -28,7 +27,7 @@ async function createRowPreparer(
   accountCurrency: string,
   reservedFingerprints?: ReadonlySet<string>,
 ): Promise<(row: ParsedRow) => PreparedRow> {
-  const { normalizeMerchant } = await import("@/lib/merchant/normalize-merchant");
+  const { createMerchantNormalizer } = await import("@/lib/merchant/normalize-merchant");
   const { createCategorizer } = await import("@/lib/categorization/create-categorizer");
   const categorize = await database.read(async (session) => {
     const categories = await listCategories(session);
@@ -39,7 +38,7 @@ async function createRowPreparer(
       accountCurrency,
     });
   });
-  const getMerchant = memoize(normalizeMerchant);
+  const getMerchant = createMerchantNormalizer();
   const getFingerprint = createFingerprinter(reservedFingerprints);
 
   // Fields are listed because object spread is slow on Hermes, and this runs once per row.

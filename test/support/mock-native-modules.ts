@@ -26,3 +26,13 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
     measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
   };
 });
+
+// A phone has no Buffer, so @exodus/bytes decodes in JavaScript there. With Node's Buffer in view
+// it would take Expo's UTF-8-only TextDecoder for a complete one.
+jest.mock("@exodus/bytes/encoding.js", () => {
+  const nodeBuffer = globalThis.Buffer;
+  Reflect.deleteProperty(globalThis, "Buffer");
+  const encoding = jest.requireActual("@exodus/bytes/encoding.js");
+  globalThis.Buffer = nodeBuffer;
+  return encoding;
+});
