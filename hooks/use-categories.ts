@@ -1,11 +1,8 @@
 import type { UseMutationResult, UseQueryResult } from "@tanstack/react-query";
-import { useDispatch } from "react-redux";
 import { type CategorySummary, listCategories, listCategorySummaries } from "@/lib/db/categories";
 import type { Category } from "@/lib/db/schema/categories";
 import { deleteCategory } from "@/lib/use-cases/delete-category";
 import { type SaveCategoryInput, saveCategory } from "@/lib/use-cases/save-category";
-import { useAppSelector } from "@/store/store";
-import { filterChanged } from "@/store/transaction-filter-slice";
 import { useDatabaseQuery, useUseCase } from "./use-database";
 import { type FormMutation, useFormUseCase } from "./use-form-use-case";
 
@@ -26,16 +23,6 @@ export function useSaveCategory(onSaved: () => void): FormMutation<SaveCategoryI
   return useFormUseCase(saveCategory, onSaved);
 }
 
-/** Also clears the Transactions tab's filter on the category. */
 export function useDeleteCategory(onDeleted: () => void): UseMutationResult<void, Error, string> {
-  const dispatch = useDispatch();
-  const filter = useAppSelector((state) => state.transactionFilter);
-  return useUseCase(deleteCategory, {
-    onSuccess(_output, categoryId) {
-      if (filter.categoryId === categoryId) {
-        dispatch(filterChanged({ ...filter, categoryId: undefined }));
-      }
-      onDeleted();
-    },
-  });
+  return useUseCase(deleteCategory, { onSuccess: onDeleted });
 }

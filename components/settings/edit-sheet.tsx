@@ -20,6 +20,7 @@ type EditSheetProps = {
   hasChanges: boolean;
   saveStatus: "idle" | "pending" | "success" | "error";
   onSave: () => void;
+  onOpen?: () => void;
   onClose: () => void;
   /** Adds a Delete button, which opens this confirmation. */
   deletion?: Deletion;
@@ -31,7 +32,7 @@ type EditSheetProps = {
  * dismissed, so the form's state must live in the caller.
  */
 export function EditSheet(props: EditSheetProps): ReactNode {
-  const { title, hasChanges, saveStatus, onSave, onClose, deletion, children } = props;
+  const { title, hasChanges, saveStatus, onSave, onOpen, onClose, deletion, children } = props;
   const { t } = useTranslation();
   const [confirmation, setConfirmation] = useState<"discard" | "delete" | null>(null);
   const resumeEditing = (): void => setConfirmation(null);
@@ -52,7 +53,11 @@ export function EditSheet(props: EditSheetProps): ReactNode {
     return <ConfirmDialog {...deletion} onCancel={resumeEditing} />;
   }
   return (
-    <Sheet title={title} onClose={hasChanges ? () => setConfirmation("discard") : onClose}>
+    <Sheet
+      title={title}
+      onOpen={onOpen}
+      onClose={hasChanges ? () => setConfirmation("discard") : onClose}
+    >
       {children}
       {saveStatus === "error" && (
         <Banner icon={CircleAlert} tone="negative" message={t("common.saveFailed")} />

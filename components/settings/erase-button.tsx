@@ -38,6 +38,7 @@ export function EraseButton({ transactionCount }: { transactionCount?: number })
           message={t("settings.erase.finalMessage")}
           confirmLabel={t("settings.erase.finalConfirm")}
           cancelLabel={t("settings.erase.finalCancel")}
+          isCancelFirst
           isLoading={isPending}
           onConfirm={() => eraseAllData()}
           onCancel={closeDialog}

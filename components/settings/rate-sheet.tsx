@@ -1,7 +1,8 @@
 import { revalidateLogic, useField, useForm } from "@tanstack/react-form";
 import { getLocales } from "expo-localization";
-import type { ReactNode } from "react";
+import { type ReactNode, useRef } from "react";
 import { useTranslation } from "react-i18next";
+import type { TextInput as NativeTextInput } from "react-native";
 import { TextInput } from "react-native-paper";
 import { z } from "zod";
 import { TextField } from "@/components/ui/text-field";
@@ -10,7 +11,6 @@ import { useSetExchangeRate } from "@/hooks/use-exchange-rates";
 import type { ForeignCurrency } from "@/lib/db/exchange-rates";
 import { findCurrency } from "@/lib/money/currencies";
 import { formatRateInput } from "@/lib/money/exchange-rate";
-import { showToast } from "@/lib/toast";
 import { rateSchema } from "@/lib/validation/rate-schema";
 import { EditSheet } from "./edit-sheet";
 import { translateFieldError } from "./field-error";
@@ -24,10 +24,8 @@ export function RateSheet({ foreignCurrency, onClose }: RateSheetProps): ReactNo
   const { currency, rate } = foreignCurrency;
   const { t } = useTranslation();
   const baseCurrency = useBaseCurrency();
-  const save = useSetExchangeRate(() => {
-    showToast(t("settings.rates.saved", { currency }));
-    onClose();
-  });
+  const save = useSetExchangeRate(onClose);
+  const inputRef = useRef<NativeTextInput>(null);
   const decimalSeparator = getLocales()[0].decimalSeparator ?? ".";
   const storedText = rate ? formatRateInput(rate.ratePerBase, decimalSeparator) : "";
   const form = useForm({
@@ -45,16 +43,17 @@ export function RateSheet({ foreignCurrency, onClose }: RateSheetProps): ReactNo
       hasChanges={typedText !== storedText}
       saveStatus={save.status}
       onSave={() => form.handleSubmit()}
+      onOpen={() => inputRef.current?.focus()}
       onClose={onClose}
     >
       <TextField
+        ref={inputRef}
         label={t("settings.rates.equation", { from: baseCurrency, rate: "…", to: currency })}
         value={typedText}
         onChangeText={rateField.handleChange}
         errorMessage={translateFieldError(t, rateField.state.meta.errors)}
         right={<TextInput.Affix text={currency} />}
         inputMode="decimal"
-        autoFocus
         selectTextOnFocus
         onSubmitEditing={() => form.handleSubmit()}
       />
