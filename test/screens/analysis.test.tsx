@@ -83,7 +83,7 @@ describe("a category", () => {
   it("shows the net figure when money came back", async () => {
     await renderHistory("/categories");
 
-    await pressControl(/^Groceries/);
+    await pressControl(/^Groceries.*€86.00/);
 
     expect(await screen.findByRole("button", { name: /Net spending.*€74.00/ })).toBeOnTheScreen();
   });
