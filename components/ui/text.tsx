@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
+  StyleSheet,
   type TextStyle,
 } from "react-native";
 
@@ -50,7 +51,8 @@ export function Text({ variant, tone, className, style, ...props }: TextProps): 
   return (
     <NativeText
       className={getTextClasses({ variant, tone, className })}
-      style={[variant === "amount" && TABULAR_FIGURES, style]}
+      // Not an array: on the web NativeWind appends to it, and React Compiler reuses it.
+      style={StyleSheet.flatten([variant === "amount" && TABULAR_FIGURES, style])}
       maxFontSizeMultiplier={isTitle ? MAX_TITLE_FONT_SCALE : MAX_FONT_SCALE}
       {...props}
     />
