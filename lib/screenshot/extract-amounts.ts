@@ -70,6 +70,7 @@ function readAmount(rawText: string, isWholeLine: boolean): PrintedAmount | null
   const sign = parts.direction ?? (parts.isNegative ? "minus" : text.includes("+") ? "plus" : null);
   // A bare integer is a store, card or day number. A single letter does not make "5G" money.
   const hasCurrency = /\p{Sc}|\p{L}{2}/u.test(currencyText);
-  const isMoney = hasCurrency || FRACTION_OR_GROUP_PATTERN.test(digits) || (isWholeLine && sign);
+  const isSigned = sign !== null && (isWholeLine || /\d[-+]$/.test(text));
+  const isMoney = hasCurrency || isSigned || FRACTION_OR_GROUP_PATTERN.test(digits);
   return isMoney ? { digits, sign, currencyText } : null;
 }

@@ -1,7 +1,8 @@
 import { getMedian } from "@/lib/collections";
 import { extractAmounts, type PrintedAmount } from "./extract-amounts";
 import { extractDate, type PrintedDate } from "./extract-date";
-import { type Fragment, mergeLines } from "./merge-lines";
+import { joinStackedDates } from "./join-stacked-dates";
+import { type Fragment, measureLines } from "./measure-lines";
 import type { RecognisedLine } from "./recognised-line";
 import { removeIcons } from "./remove-icons";
 
@@ -17,7 +18,8 @@ export type ScreenLine = {
   amount: PrintedAmount | null;
 };
 
-/** In text heights. */
+// Both are in text heights.
+const MAX_CENTRE_OFFSET = 0.4;
 const MIN_HEADLINE_HEIGHT = 1.7;
 const NAME_PATTERN = /\p{L}.*[\p{L}\d]|\d.*\p{L}/u;
 const LEADING_NOISE_PATTERN = /^[^\p{L}\d(]+/u;
@@ -26,7 +28,7 @@ const DOTTED_DATE_PATTERN = /^[0-3]\d\.[01]\d$/;
 
 /** Gives the same result whether a recogniser joins a merchant and its amount or separates them. */
 export function readScreenLines(lines: RecognisedLine[]): ScreenLine[] {
-  const groups = mergeLines(lines).map(removeIcons);
+  const groups = groupByCentre(joinStackedDates(measureLines(lines))).map(removeIcons);
   const names = groups.flat().filter(({ text }) => NAME_PATTERN.test(text));
   const textColumnX = getMedian(names.map(({ x }) => x));
   return groups
@@ -34,15 +36,29 @@ export function readScreenLines(lines: RecognisedLine[]): ScreenLine[] {
     .filter(({ text, date, amount }) => text !== "" || date || amount);
 }
 
+/** Returns the fragments at each vertical position, left to right. */
+function groupByCentre(fragments: Fragment[]): Fragment[][] {
+  const groups: Fragment[][] = [];
+  for (const fragment of fragments) {
+    const group = groups.at(-1);
+    const offset = fragment.centreY - (group?.[0]?.centreY ?? Number.NEGATIVE_INFINITY);
+    if (group && offset <= MAX_CENTRE_OFFSET) group.push(fragment);
+    else groups.push([fragment]);
+  }
+  return groups.map((group) => group.sort((left, right) => left.x - right.x));
+}
+
 function readScreenLine(fragments: Fragment[], textColumnX: number): ScreenLine {
   const contents = fragments.map((fragment) => readFragment(fragment, textColumnX));
   const name = contents.find(({ text }) => text !== "");
+  // An amount on its own outranks one that ends a name: "Hotel USD 120.00".
+  const separateAmount = contents.find(({ text, amount }) => amount && text === "")?.amount;
   return {
     centreY: getMedian(fragments.map(({ centreY }) => centreY)),
     text: name?.text ?? "",
     x: name?.x ?? 0,
     date: contents.find(({ date }) => date)?.date ?? null,
-    amount: contents.find(({ amount }) => amount)?.amount ?? null,
+    amount: separateAmount ?? contents.find(({ amount }) => amount)?.amount ?? null,
   };
 }
 

@@ -1,4 +1,5 @@
-import type { Fragment } from "./merge-lines";
+import { findMonthNumber } from "@/lib/statement/month-names";
+import type { Fragment } from "./measure-lines";
 
 /** In text heights. */
 const MIN_ICON_HEIGHT = 2.2;
@@ -23,7 +24,8 @@ function removeLeadingIcon({ text, height }: Fragment): string {
   const [firstWord = "", ...otherWords] = text.split(" ");
   const rest = otherWords.join(" ");
   const precedesName = /^\p{L}{2}/u.test(rest);
-  const isTall = height >= MIN_ICON_HEIGHT && firstWord.length <= MAX_ICON_LENGTH;
+  const isDay = /^\d+$/.test(firstWord) && findMonthNumber(otherWords[0] ?? "") !== null;
+  const isTall = height >= MIN_ICON_HEIGHT && firstWord.length <= MAX_ICON_LENGTH && !isDay;
   const isInitial = /^\p{Lu}$/u.test(firstWord) && rest.startsWith(firstWord);
   const isIconWord = ICON_WORD_PATTERN.test(firstWord) || (precedesName && (isTall || isInitial));
   return isIconWord ? rest : text;

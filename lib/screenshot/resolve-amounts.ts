@@ -10,19 +10,22 @@ type AmountFields = DirectionFields & Pick<ScreenshotRow, "magnitudeMinor" | "cu
 /** How a screen tells money in from money out. */
 type SignConvention = "unsigned_out" | "unsigned_in" | "credit_card";
 
+/** Whether a screen prints two decimals. "5.00" shows that it always does. */
+type FractionStyle = "always" | "sometimes" | "never";
+
 /** Returns a function that values each of `amounts` by the conventions that they share. */
 export function createAmountResolver(
   amounts: PrintedAmount[],
   accountCurrency: string,
 ): (amount: PrintedAmount | null) => AmountFields {
   const convention = detectSignConvention(amounts);
-  const printsZeroFraction = amounts.some(({ digits }) => /[.,]00$/.test(digits));
+  const fractionStyle = detectFractionStyle(amounts);
   return (amount) => {
     const currencyText = amount?.currencyText ?? "";
     const currency = resolveCurrency(currencyText, accountCurrency) ?? accountCurrency;
     const decimals = getCurrencyDecimals(currency);
     return {
-      magnitudeMinor: amount && readMagnitude(amount.digits, decimals, printsZeroFraction),
+      magnitudeMinor: amount && readMagnitude(amount.digits, decimals, fractionStyle),
       currency,
       ...resolveDirection(amount, convention),
     };
@@ -58,17 +61,24 @@ function resolveDirection(
   }
 }
 
-function readMagnitude(
-  digits: string,
-  decimals: number,
-  printsZeroFraction: boolean,
-): number | null {
-  // A screen that prints "5.00" prints no whole amounts, so "380" has lost its separator.
-  const hasLostSeparator = printsZeroFraction && decimals === 2 && /^\d+$/.test(digits);
-  if (hasLostSeparator && digits.length <= decimals) return null;
-  const text = hasLostSeparator ? `${digits.slice(0, -2)}.${digits.slice(-2)}` : digits;
+function detectFractionStyle(amounts: PrintedAmount[]): FractionStyle {
+  if (amounts.some(({ digits }) => /[.,]00$/.test(digits))) return "always";
+  return amounts.some(({ digits }) => /[.,]\d{2}$/.test(digits)) ? "sometimes" : "never";
+}
+
+function readMagnitude(digits: string, decimals: number, style: FractionStyle): number | null {
+  const text = decimals === 2 ? restoreSeparator(digits, style) : digits;
+  if (text === null) return null;
   const [, separator, lastDigits = ""] = /([.,])(\d{1,3})$/.exec(text) ?? [];
   const isFraction = lastDigits.length < 3 || decimals === 3;
-  const decimalSeparator = (separator === ",") === isFraction ? "," : ".";
-  return parseAmount(text, decimalSeparator, decimals) || null;
+  const hasDecimalComma = isFraction ? separator === "," : separator === ".";
+  return parseAmount(text, hasDecimalComma ? "," : ".", decimals) || null;
+}
+
+/** Recognition can drop a decimal separator. Returns null when the value is then in doubt. */
+function restoreSeparator(digits: string, style: FractionStyle): string | null {
+  if (style === "never" || !/^\d+$/.test(digits)) return digits;
+  // A whole amount of four digits would normally have a group separator.
+  if (style === "sometimes") return digits.length < 4 ? digits : null;
+  return digits.length > 2 ? `${digits.slice(0, -2)}.${digits.slice(-2)}` : null;
 }

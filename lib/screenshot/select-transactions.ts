@@ -3,7 +3,7 @@ import type { PrintedAmount } from "./extract-amounts";
 import { extractTrailingDate, type PrintedDate } from "./extract-date";
 import type { ScreenLine } from "./read-screen-lines";
 import { type Block, hasName } from "./split-blocks";
-import { isSummaryLabel } from "./vocabulary";
+import { isHeading, isSummaryLabel } from "./vocabulary";
 
 /** A transaction whose date and amount are still as printed. */
 export type PrintedTransaction = {
@@ -61,7 +61,9 @@ function findNameLine(block: Block): ScreenLine | undefined {
   const amountY = block.find(({ amount }) => amount)?.centreY ?? Number.NEGATIVE_INFINITY;
   const lines = block.filter(({ centreY }) => amountY - centreY <= MAX_NAME_DISTANCE_ABOVE_AMOUNT);
   // A merchant may share its name with a label, as "Total" does. Its second line tells them apart.
-  return lines.some(hasName) ? lines.find(({ text }) => text !== "") : undefined;
+  return lines.some(hasName)
+    ? lines.find(({ text }) => text !== "" && !isHeading(text))
+    : undefined;
 }
 
 /** Matches "Today · 3 payments". */
@@ -86,9 +88,13 @@ function isDeclined({ block, nameLine }: Candidate): boolean {
   return notes.some((note) => !note.includes(" ") && findStatus(note) === "declined");
 }
 
-/** An account's name with its balance has no date, and a balance label or no sign. */
-function isAccountSummary({ date, amount, block }: Candidate, isAboveSignedList: boolean): boolean {
-  if (date || amount?.sign) return false;
+/** Matches an unsigned balance that shares its block with an account's name or a date. */
+function isAccountSummary(
+  { description, date, amount, block }: Candidate,
+  isAboveSignedList: boolean,
+): boolean {
+  if (amount?.sign) return false;
+  if (date) return isSummaryLabel(description);
   return isAboveSignedList || block.some(({ text }) => isSummaryLabel(text));
 }
 

@@ -1,6 +1,6 @@
 import { createLazy } from "@/lib/statement/vocabulary/create-lazy";
-import { findSummaryReason } from "@/lib/statement/vocabulary/markers";
 import { normalizePhrase } from "@/lib/statement/vocabulary/phrase-index";
+import { findSummaryReason } from "@/lib/statement/vocabulary/summary-phrases";
 import cs from "@/locales/screenshot/cs.json";
 import da from "@/locales/screenshot/da.json";
 import de from "@/locales/screenshot/de.json";
@@ -80,7 +80,6 @@ export function isSummaryLabel(text: string): boolean {
   return findSummary(text) !== null || findSummaryReason(text) !== null;
 }
 
-/** Returns whether `text` is the banking app's own wording, and so cannot be a merchant. */
-export function isInterfaceLabel(text: string): boolean {
-  return findHeading(text) !== null || isSummaryLabel(text);
+export function isHeading(text: string): boolean {
+  return findHeading(text) !== null;
 }

@@ -6,14 +6,13 @@ export type Fragment = { text: string; x: number; centreY: number; height: numbe
 
 /** No phone shows a longer line. The limit bounds the work of every later step. */
 const MAX_TEXT_LENGTH = 200;
-const MAX_CENTRE_OFFSET = 0.4;
 const WORD_PATTERN = /[\p{L}\d]{3}/u;
 
-/** Returns the fragments at each height, top to bottom and then left to right. */
-export function mergeLines(lines: RecognisedLine[]): Fragment[][] {
+/** Returns `lines` as fragments, top to bottom. */
+export function measureLines(lines: RecognisedLine[]): Fragment[] {
   const textHeight = measureTextHeight(lines);
   if (textHeight === 0) return [];
-  const fragments = lines
+  return lines
     .map(({ text, x, y, height }) => ({
       text: text.slice(0, MAX_TEXT_LENGTH).replace(/\s+/g, " ").trim(),
       x: x / textHeight,
@@ -21,14 +20,6 @@ export function mergeLines(lines: RecognisedLine[]): Fragment[][] {
       height: height / textHeight,
     }))
     .sort((upper, lower) => upper.centreY - lower.centreY);
-  const groups: Fragment[][] = [];
-  for (const fragment of fragments) {
-    const group = groups.at(-1);
-    const offset = fragment.centreY - (group?.[0]?.centreY ?? Number.NEGATIVE_INFINITY);
-    if (group && offset <= MAX_CENTRE_OFFSET) group.push(fragment);
-    else groups.push([fragment]);
-  }
-  return groups.map((group) => group.sort((left, right) => left.x - right.x));
 }
 
 /** Leaves out tall lines, because a line that includes an icon is as tall as the icon. */
