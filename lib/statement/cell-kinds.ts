@@ -4,11 +4,11 @@ import { parseDate } from "./parse-date";
 import type { Cell, TableRow } from "./statement-table";
 
 const TEXT_DATE_FORMATS: DateFormat[] = ["year_first", "day_first", "month_first"];
-const PLACEHOLDER_PATTERN = /^(?:[-–—]{1,3}|n\/a|null)$/i;
+const PLACEHOLDER_PATTERN = /^(?:[-–—]{0,3}|n\/a|null)$/i;
 
 /** Returns whether `cell` is empty or holds a stand-in for "nothing", such as a dash. */
 export function isBlankCell(cell: Cell): boolean {
-  return cell === "" || (typeof cell === "string" && PLACEHOLDER_PATTERN.test(cell));
+  return typeof cell === "string" && cell.length <= 4 && PLACEHOLDER_PATTERN.test(cell);
 }
 
 /** Returns whether `cell` reads as a date. Six bare digits are more often an amount or a code. */

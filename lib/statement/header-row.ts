@@ -1,4 +1,4 @@
-import { groupBy } from "@/lib/collections";
+import { groupBy, sumBy } from "@/lib/collections";
 import {
   countFilledCells,
   isAmountCell,
@@ -6,6 +6,7 @@ import {
   isLabelRow,
   isTransactionLike,
 } from "./cell-kinds";
+import { MAX_COLUMN_COUNT } from "./limits";
 import { countMatches, findBest } from "./scoring";
 import { getCellText, type StatementTable, type TableRow } from "./statement-table";
 import { findHeaderConcepts, hasConcept } from "./vocabulary/header-concepts";
@@ -60,9 +61,8 @@ function mayBeHeader(row: TableRow | undefined): boolean {
   if (row === undefined || isTransactionLike(row)) return false;
   const labels = row.cells.filter((cell) => !isAmountCell(cell) && !isDateCell(cell)).map(String);
   const figureCount = row.cells.length - labels.length;
-  return figureCount === 0
-    ? countFilledCells(row) > 1
-    : figureCount === 1 && !isDateCell(row.cells[0] ?? "") && countKnownLabels(labels) > 3;
+  if (figureCount === 0) return countFilledCells(row) > 1;
+  return figureCount === 1 && !isDateCell(row.cells[0] ?? "") && countKnownLabels(labels) > 3;
 }
 
 function namesDateAndMoney(labels: string[]): boolean {
@@ -76,19 +76,21 @@ function namesDateAndMoney(labels: string[]): boolean {
   return dateIndex >= 0 && isMoneyLabel.some((isMoney, index) => isMoney && index !== dateIndex);
 }
 
-/** Summary tables have headers too, so the header with the most transactions under it wins. */
+/** Summary tables have headers too, so the most transactions below win, then the most columns. */
 function findByWords(table: StatementTable, transactionFlags: boolean[]): number | undefined {
   const indexes = [...transactionFlags.keys()].filter(
     (index) => mayBeHeader(table.rows[index]) && namesDateAndMoney(getHeaderLabels(table, index)),
   );
   const sections = indexes.map((index, position) => ({
     index,
-    labels: getHeaderLabels(table, index),
+    width: table.rows[index]?.cells.length ?? 0,
     rowCount: countMatches(transactionFlags.slice(index, indexes[position + 1]), Boolean),
   }));
   const repeats = groupBy(sections, ({ index }) => table.rows[index]?.cells.filter(Boolean).join());
-  const bestRepeat = findBest([...repeats.values()], (group) =>
-    group.reduce((score, { rowCount }) => score + rowCount, (group[0]?.labels.length ?? 0) / 1000),
+  const bestRepeat = findBest(
+    [...repeats.values()],
+    (group) =>
+      sumBy(group, ({ rowCount }) => rowCount) + (group[0]?.width ?? 0) / (MAX_COLUMN_COUNT + 1),
   );
   return bestRepeat?.[0]?.index;
 }

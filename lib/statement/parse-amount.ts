@@ -15,17 +15,14 @@ export function parseAmount(
   decimalSeparator: DecimalSeparator,
   decimals: number,
 ): number | null {
-  const parts = splitAmountCell(cell, decimalSeparator);
+  const parts = splitAmount(toAmountText(cell, decimalSeparator));
   return parts && toMinorUnits(parts, decimalSeparator, decimals);
 }
 
-/** Splits a text or numeric cell. A number is written out with `decimalSeparator`. */
-export function splitAmountCell(
-  cell: Cell,
-  decimalSeparator: DecimalSeparator,
-): AmountParts | null {
-  if (typeof cell === "string") return splitAmount(cell);
-  return splitAmount(cell.toFixed(NUMERIC_CELL_DECIMALS).replace(".", decimalSeparator));
+/** Returns a text cell as it is, and writes a numeric cell out with `decimalSeparator`. */
+export function toAmountText(cell: Cell, decimalSeparator: DecimalSeparator): string {
+  if (typeof cell === "string") return cell;
+  return cell.toFixed(NUMERIC_CELL_DECIMALS).replace(".", decimalSeparator);
 }
 
 /** Rounds half away from zero. Returns null when the digits contradict `decimalSeparator`. */

@@ -9,6 +9,9 @@ import { findHeaderRowIndex, getDataRows, HEADER_SEARCH_ROW_COUNT } from "./head
 import { MAX_FILE_BYTES, MAX_ROW_COUNT } from "./limits";
 import type { ReadErrorCode, StatementTable } from "./statement-table";
 
+const BINARY_SAMPLE_LENGTH = 1000;
+const MAX_CONTROL_RATIO = 0.05;
+
 type TableResult = Result<StatementTable, ReadErrorCode>;
 
 /** Reads a CSV or .xlsx file. `encoding` overrides the detected encoding of a text file. */
@@ -43,9 +46,11 @@ async function readTextTable(
   encoding?: string,
 ): Promise<TableResult> {
   const decoded = await decodeText(bytes, createSubtask(task, 0, 0.2), encoding);
-  // Some exports have a second byte order mark, which would hide the first field's quote.
-  const text = decoded.text.replace(/^\ufeff+/, "");
-  if (text.slice(0, 100).includes("\0")) return { ok: false, errorCode: "unsupported_format" };
+  const head = decoded.text.slice(0, BINARY_SAMPLE_LENGTH);
+  const isBinary = head.split(/\p{Cc}(?<!\s)/u).length - 1 > head.length * MAX_CONTROL_RATIO;
+  if (isBinary) return { ok: false, errorCode: "unsupported_format" };
+  // A second byte order mark would hide the first field's quote. NULs pad fixed-width fields.
+  const text = decoded.text.replace(/^\ufeff+/, "").replaceAll("\0", "");
   const result = await readCsv(text, createSubtask(task, 0.2, 1));
   if (!result.ok) return result;
   return {

@@ -11,6 +11,8 @@ import type { ColumnProfile } from "./profile-columns";
 
 const MAX_CANDIDATE_COUNT = 6;
 const BALANCE_SAMPLE_SIZE = 20;
+/** A layout whose own signs fit the balance beats one that needs the balance for its signs. */
+const UNSIGNED_PENALTY = 0.5;
 const IDENTIFIER_PATTERN = /^'?(?:0\d+|\d{10,})'?$/;
 const DIGITS_PATTERN = /^'?\d+'?$/;
 
@@ -116,7 +118,9 @@ function findBalancedColumns(
         const isComplete = countCoveredRows(layout) >= balance.values.length * 0.8;
         return {
           columns,
-          score: isComplete ? Math.max(matchCount, isUnsigned ? entries.length - 1.5 : 0) : 0,
+          score: isComplete
+            ? Math.max(matchCount, isUnsigned ? entries.length - 1 - UNSIGNED_PENALTY : 0)
+            : 0,
         };
       }),
   );

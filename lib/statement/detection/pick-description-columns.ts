@@ -6,9 +6,12 @@ import { findDirection } from "../vocabulary/markers";
 import { type ColumnProfile, getDistinctRatio, isConstant } from "./profile-columns";
 
 const MAX_COLUMN_COUNT = 4;
+const MIN_ORDERED_ROW_COUNT = 10;
 const MAX_SCORED_LETTER_COUNT = 24;
 /** A word without digits in it; the letters of "TRX20250417AB" do not count. */
 const WORD_PATTERN = /(?<![\p{L}\d])\p{L}{2,}(?![\p{L}\d])/gu;
+
+const IDENTIFIER_PATTERN = /^(?:[A-Z]{2}\d{2}[A-Z\d ]{10,40}|[A-Z]{0,4}[\d/-]{8,40})$/;
 
 type TextRole = "counterparty" | "payer" | "payee" | "name" | "description" | "memo";
 type DescriptionColumns = Pick<ColumnMapping, "descriptionColumns" | "payerColumn" | "payeeColumn">;
@@ -42,7 +45,9 @@ export function pickDescriptionColumns(profiles: ColumnProfile[]): DescriptionCo
   const allTexts = profiles.filter(
     ({ amountRatio, dateRatio }) => amountRatio < 0.9 && dateRatio < 0.9,
   );
-  const varied = allTexts.filter((profile) => !holdsDirections(profile));
+  const varied = allTexts.filter(
+    (profile) => !holdsDirections(profile) && !holdsIdentifiers(profile),
+  );
   const texts = varied.some((profile) => scoreText(profile) > 0) ? varied : allTexts;
   const listRole = (role: TextRole) => texts.filter((profile) => getTextRole(profile) === role);
   const [payer, payee] = [pickNamed(listRole("payer")), pickNamed(listRole("payee"))];
@@ -84,6 +89,11 @@ function holdsDirections({ values }: ColumnProfile): boolean {
   );
 }
 
+/** A column headed "Counterparty" may hold account numbers. */
+function holdsIdentifiers({ values }: ColumnProfile): boolean {
+  return getMatchRatio(values, (cell) => IDENTIFIER_PATTERN.test(String(cell))) > 0.8;
+}
+
 function pickNamed(profiles: ColumnProfile[]): ColumnProfile | undefined {
   return profiles.find(({ concepts }) => concepts.has("name")) ?? profiles[0];
 }
@@ -105,8 +115,11 @@ function guessColumns(texts: ColumnProfile[]): ColumnProfile[] {
   const best = findBest(texts.filter(hasLetters), getScore);
   if (!best) return [];
   const isRival = (profile: ColumnProfile) =>
-    profile.values.length > 2 &&
-    getDistinctRatio(profile) > 0.8 &&
-    getScore(profile) > getScore(best) * 0.5;
-  return texts.filter((profile) => profile === best || isRival(profile)).slice(0, 2);
+    getDistinctRatio(profile) > 0.8 && getScore(profile) > getScore(best) * 0.5;
+  const rivals = texts.filter((profile) => profile !== best && isRival(profile)).slice(0, 2);
+  // With few rows any column looks varied, so the order of the file is trusted only with more.
+  const columns = [best, ...rivals];
+  return best.values.length < MIN_ORDERED_ROW_COUNT
+    ? columns
+    : texts.filter((text) => columns.includes(text));
 }

@@ -4,7 +4,7 @@ import { findBest, getMatchRatio } from "../scoring";
 import type { Cell } from "../statement-table";
 import { findLabelCurrency, listCurrencyCodes } from "../vocabulary/currency-names";
 import { hasConcept } from "../vocabulary/header-concepts";
-import { findDirection, findStatus } from "../vocabulary/markers";
+import { createDirectionReader, findStatus } from "../vocabulary/markers";
 import type { ColumnProfile } from "./profile-columns";
 
 const MAX_STATUS_WORD_COUNT = 3;
@@ -39,17 +39,16 @@ export function pickDirectionColumn(profiles: ColumnProfile[]): ColumnProfile | 
     const isLabelled =
       concepts.has("direction") || (concepts.has("debit") && concepts.has("credit"));
     if (isFreeText(profile) || profile.amountRatio > 0) return false;
-    if (getRecognisedRatio(profile, findDirection) < (isLabelled ? 0.5 : 0.8)) return false;
+    const readDirection = createDirectionReader(profile.label);
+    if (getRecognisedRatio(profile, readDirection) < (isLabelled ? 0.5 : 0.8)) return false;
     // One letter proves nothing: a column of "C" may mean "cleared".
     const texts = [...new Set(values.map(String))];
     const isCoded = texts.every(({ length }) => length === 1);
-    const isOneSided = new Set(texts.map(findDirection).filter(Boolean)).size === 1;
+    const isOneSided = new Set(texts.map(readDirection).filter(Boolean)).size === 1;
     if (!isCoded || !isOneSided) return true;
     return texts.length === 1 && (isLabelled || concepts.has("type"));
   });
-  return findBest(candidates, (profile) => {
-    return getRecognisedRatio(profile, findDirection) + (profile.concepts.has("direction") ? 1 : 0);
-  });
+  return candidates.find(({ concepts }) => concepts.has("direction")) ?? candidates[0];
 }
 
 /** Returns the column whose values say "pending" or "completed", or that is headed so. */

@@ -95,7 +95,8 @@ function areSidesBetter(
   if (sideRowCount > amountRowCount) return true;
   const isSigned = hasDirectionColumn || countNegatives(amount) > 0;
   const isOutranked = sides.some((side) => rank(side) > rank(amount));
-  return sideRowCount >= amountRowCount * 0.9 && (!isSigned || isOutranked);
+  const isLesserSide = sides.length === 1 && sides.every((side) => rank(side) < rank(amount));
+  return sideRowCount >= amountRowCount * 0.9 && !isLesserSide && (!isSigned || isOutranked);
 }
 
 /** When only one side has a known heading, the other is the column that fills its gaps. */

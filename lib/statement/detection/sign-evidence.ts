@@ -5,7 +5,7 @@ import { splitAmount } from "../split-amount";
 import { getCellText } from "../statement-table";
 import { findHeaderConcepts } from "../vocabulary/header-concepts";
 import type { HeaderConcept } from "../vocabulary/languages";
-import { type Direction, findDirection, findMarkers } from "../vocabulary/markers";
+import { createDirectionReader, type Direction, findMarkers } from "../vocabulary/markers";
 import { type DetectionContext, readSampleEntries } from "./detection-context";
 
 /** One "Hotel deposit" among dozens of positive card charges is not income. */
@@ -33,13 +33,14 @@ export function readWrittenEntries(
     directionColumn: null,
     feeColumn: null,
   };
+  const readDirection = createDirectionReader(context.labels[mapping.directionColumn ?? -1] ?? "");
   const rowsByLine = new Map(context.leadingRows.map((row) => [row.lineNumber, row]));
   return readSampleEntries(context, asWritten).flatMap((entry) => {
     const row = rowsByLine.get(entry.lineNumber);
     if (!row || entry.amountMinor === 0) return [];
     const amountText = getCellText(row, mapping.amountColumn);
     const inlineDirection = splitAmount(amountText)?.direction ?? null;
-    const direction = inlineDirection ?? findDirection(getCellText(row, mapping.directionColumn));
+    const direction = inlineDirection ?? readDirection(getCellText(row, mapping.directionColumn));
     return [{ ...entry, amountText, direction, isMarkedInline: inlineDirection !== null }];
   });
 }

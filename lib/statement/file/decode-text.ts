@@ -1,4 +1,4 @@
-import type { Task } from "@/lib/tasks/task";
+import { type Task, TaskCancelledError } from "@/lib/tasks/task";
 import { SUPPORTED_ENCODINGS } from "../encodings";
 
 const CHUNK_BYTES = 256 * 1024;
@@ -21,7 +21,7 @@ export async function decodeText(
   try {
     return await decodeChunks(bytes, "utf-8", true, task);
   } catch (error) {
-    if (!(error instanceof TypeError)) throw error;
+    if (error instanceof TaskCancelledError) throw error;
     return decodeChunks(bytes, await detectLegacyEncoding(bytes), false, task);
   }
 }

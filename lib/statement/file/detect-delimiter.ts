@@ -6,6 +6,7 @@ import { splitRecord } from "./split-record";
 
 const DELIMITERS = [";", "\t", ",", "|"];
 const SAMPLE_LINE_COUNT = 120;
+const SAMPLE_LINE_LENGTH = 5000;
 
 /**
  * Picks the delimiter that yields the most records with a date and an amount; title lines and
@@ -15,7 +16,8 @@ export function detectDelimiter(lines: string[]): string {
   const sample = lines
     .slice(0, SAMPLE_LINE_COUNT * 4)
     .filter(Boolean)
-    .slice(0, SAMPLE_LINE_COUNT);
+    .slice(0, SAMPLE_LINE_COUNT)
+    .map((line) => line.slice(0, SAMPLE_LINE_LENGTH));
   const candidates = DELIMITERS.filter((delimiter) =>
     sample.some((line) => line.includes(delimiter)),
   );

@@ -1,6 +1,6 @@
 import type { Result } from "@/lib/result";
 import type { Task } from "@/lib/tasks/task";
-import { MAX_LINE_LENGTH } from "../limits";
+import { MAX_LINE_COUNT, MAX_LINE_LENGTH } from "../limits";
 import type { ReadErrorCode, TableRow } from "../statement-table";
 import { appendRow } from "./append-row";
 import { detectDelimiter } from "./detect-delimiter";
@@ -19,13 +19,14 @@ export async function readCsv(
   text: string,
   task: Task,
 ): Promise<Result<CsvContent, ReadErrorCode>> {
-  const lines = text
-    .replace(LINE_ENDING_PATTERN, "\n")
-    .replace(PADDED_QUOTE_PATTERN, '$1"')
-    .split("\n");
+  const normalizedText = text.replace(LINE_ENDING_PATTERN, "\n");
+  await task.checkpoint(0);
+  const lines = normalizedText.replace(PADDED_QUOTE_PATTERN, '$1"').split("\n", MAX_LINE_COUNT + 1);
+  if (lines.length > MAX_LINE_COUNT) return { ok: false, errorCode: "too_many_rows" };
   if (lines.some((line) => line.length > MAX_LINE_LENGTH)) {
     return { ok: false, errorCode: "line_too_long" };
   }
+  // A "sep=" line is for Excel; the rows themselves show the delimiter.
   if (SEPARATOR_LINE_PATTERN.test(lines[0] ?? "")) lines[0] = "";
   await task.checkpoint(0);
   const delimiter = detectDelimiter(lines);

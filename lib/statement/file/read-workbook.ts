@@ -2,7 +2,7 @@ import type { CellObject, WorkBook } from "xlsx";
 import { memoize } from "@/lib/collections";
 import type { Result } from "@/lib/result";
 import { createSubtask, type Task } from "@/lib/tasks/task";
-import { MAX_TABLE_ROW_COUNT } from "../limits";
+import { MAX_COLUMN_COUNT, MAX_TABLE_ROW_COUNT } from "../limits";
 import { parseDate } from "../parse-date";
 import type { Cell, ReadErrorCode, StatementTable, TableRow } from "../statement-table";
 import { appendRow } from "./append-row";
@@ -30,6 +30,9 @@ export async function readWorkbook(
   const sheetRows: (CellObject[] | undefined)[] = sheet["!data"] ?? [];
   const rows: TableRow[] = [];
   for (const [index, sheetRow] of sheetRows.entries()) {
+    // A row is a sparse array, so one far cell would otherwise cost 16,384 reads.
+    if ((sheetRow?.length ?? 0) > MAX_COLUMN_COUNT)
+      return { ok: false, errorCode: "too_many_columns" };
     const errorCode = appendRow(rows, index + 1, Array.from(sheetRow ?? [], readCell));
     if (errorCode) return { ok: false, errorCode };
     if (index % CHECKPOINT_ROW_COUNT === 0)

@@ -11,7 +11,7 @@ export type BalanceEntry = {
 };
 
 /** How many steps from one balance to the next equal the amounts between them. */
-export type BalanceFit = { matchCount: number; stepCount: number; breakLineNumber: number | null };
+type BalanceFit = { matchCount: number; stepCount: number; breakLineNumber: number | null };
 
 function measureInOrder(entries: BalanceEntry[], polarity: number): BalanceFit {
   const fit: BalanceFit = { matchCount: 0, stepCount: 0, breakLineNumber: null };

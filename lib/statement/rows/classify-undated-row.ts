@@ -2,7 +2,8 @@ import type { ColumnMapping } from "../column-mapping";
 import type { RowErrorReason, SkipReason } from "../parsed-statement";
 import { getCellText, type TableRow } from "../statement-table";
 import { findHeaderConcepts } from "../vocabulary/header-concepts";
-import { findStatus, findSummaryReason } from "../vocabulary/markers";
+import { findStatus } from "../vocabulary/markers";
+import { findSummaryReason } from "../vocabulary/summary-phrases";
 import type { RowMoney } from "./read-money";
 
 export type Rejection = { skipReason: SkipReason } | { errorReason: RowErrorReason };

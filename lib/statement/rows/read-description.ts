@@ -5,14 +5,21 @@ import { getCellText, type TableRow } from "../statement-table";
 const MAX_DESCRIPTION_LENGTH = 500;
 /** The merchant normaliser takes this, and a double space, as the end of a name. */
 const PART_SEPARATOR = " · ";
-const WHITESPACE_RUN_PATTERN = /\s{2,}|[\n\t]/g;
+const IRREGULAR_WHITESPACE_PATTERN = /\s{3,}|\s?[^\S ]\s?/g;
+
+/** A no-break or ideographic space is a space; a line break or padding is a double space. */
+function normalizeWhitespace(run: string): string {
+  return run.length > 1 || run === "\n" || run === "\t" ? "  " : " ";
+}
 
 /** Joins `parts`, leaving out blanks and any part that the text so far already holds. */
 export function joinDescription(parts: string[]): string {
   let description = "";
   for (const part of parts) {
     if (isBlankCell(part)) continue;
-    const text = part.slice(0, MAX_DESCRIPTION_LENGTH).replace(WHITESPACE_RUN_PATTERN, "  ");
+    const text = part
+      .slice(0, MAX_DESCRIPTION_LENGTH)
+      .replace(IRREGULAR_WHITESPACE_PATTERN, normalizeWhitespace);
     if (description === "") description = text;
     else if (!description.toLowerCase().includes(text.toLowerCase()))
       description += PART_SEPARATOR + text;
@@ -28,9 +35,7 @@ export function readDescription(
   typeColumn: number | null,
 ): string {
   const counterpartyColumn = amountMinor > 0 ? mapping.payerColumn : mapping.payeeColumn;
-  const readColumns = (columns: (number | null)[]) =>
-    joinDescription(columns.map((column) => getCellText(row, column)));
-  return (
-    readColumns([counterpartyColumn, ...mapping.descriptionColumns]) || readColumns([typeColumn])
-  );
+  const parts = mapping.descriptionColumns.map((column) => getCellText(row, column));
+  if (counterpartyColumn !== null) parts.unshift(getCellText(row, counterpartyColumn));
+  return joinDescription(parts) || joinDescription([getCellText(row, typeColumn)]);
 }

@@ -7,16 +7,17 @@ import { parseDate } from "../parse-date";
 import type { SkipReason } from "../parsed-statement";
 import { getCellText, type StatementTable, type TableRow } from "../statement-table";
 import { findHeaderConcepts } from "../vocabulary/header-concepts";
+import { findStatus } from "../vocabulary/markers";
 import {
-  findStatus,
   findSummaryReason,
   isSummaryPrefix,
   SUMMARY_PREFIX_LENGTH,
-} from "../vocabulary/markers";
+} from "../vocabulary/summary-phrases";
 import { classifyUndatedRow, type Rejection } from "./classify-undated-row";
-import { createMisalignmentTest } from "./is-misaligned";
+import { createPendingSectionTest } from "./pending-sections";
 import { readDescription } from "./read-description";
 import { createMoneyReader, type RowMoney } from "./read-money";
+import { createRowAligner } from "./row-alignment";
 import { findDeclaredCurrency } from "./statement-currency";
 
 export type RowEntry = RowMoney & { lineNumber: number; date: IsoDate; description: string };
@@ -34,15 +35,23 @@ export function createRowReader(
   const typeColumn = findTypeColumn(labels);
   // Some banks put an amount that is only reserved in a column of its own.
   const holdColumn = labels.findIndex((label) => findStatus(label) === "pending");
-  const readMoney = createMoneyReader(mapping, { accountCurrency, defaultCurrency, dataRows });
+  const readMoney = createMoneyReader(mapping, {
+    accountCurrency,
+    defaultCurrency,
+    dataRows,
+    labels,
+  });
   const readDate = memoize((text: string) =>
     parseDate(text, mapping.dateFormat, table.serialEpoch),
   );
   const readStatus = memoize(findStatus);
   const readSummaryReason = createSummaryReader(mapping, typeColumn);
-  const isMisaligned = createMisalignmentTest(table, mapping, dataRows);
+  const alignRow = createRowAligner(table, mapping, dataRows);
+  const isInPendingSection = createPendingSectionTest(table);
 
-  return (row) => {
+  return (tableRow) => {
+    const alignedRow = alignRow(tableRow);
+    const row = alignedRow ?? tableRow;
     const status = readStatus(getCellText(row, mapping.statusColumn));
     if (status && status !== "completed") return { skipReason: status };
     const date = readDate(getDateText(row, mapping.dateColumn));
@@ -50,7 +59,8 @@ export function createRowReader(
     if (date === null) return classifyUndatedRow(row, mapping, money, headerText);
     const summaryReason = readSummaryReason(row);
     if (summaryReason) return { skipReason: summaryReason };
-    if (isMisaligned(row)) return { errorReason: "misaligned_columns" };
+    if (isInPendingSection(row.lineNumber)) return { skipReason: "pending" };
+    if (alignedRow === null) return { errorReason: "misaligned_columns" };
     if (money === "missing_amount" && getCellText(row, holdColumn) !== "")
       return { skipReason: "pending" };
     if (typeof money === "string") return { errorReason: money };
@@ -78,13 +88,14 @@ function createSummaryReader(
     mapping.payerColumn,
     ...mapping.descriptionColumns,
     typeColumn,
-  ];
+  ].filter((column) => column !== null);
   const mayBeSummary = memoize(isSummaryPrefix);
   return (row) => {
-    const text = getCellText(
-      row,
-      columns.find((column) => getCellText(row, column) !== "") ?? null,
-    );
-    return mayBeSummary(text.slice(0, SUMMARY_PREFIX_LENGTH)) ? findSummaryReason(text) : null;
+    for (const column of columns) {
+      const text = getCellText(row, column);
+      if (text === "") continue;
+      return mayBeSummary(text.slice(0, SUMMARY_PREFIX_LENGTH)) ? findSummaryReason(text) : null;
+    }
+    return null;
   };
 }

@@ -1,4 +1,4 @@
-import type { SkipReason } from "../parsed-statement";
+import { memoize } from "@/lib/collections";
 import { createLazy } from "./create-lazy";
 import { LANGUAGES, type MarkerKind } from "./languages";
 import { createPhraseIndex, normalizePhrase } from "./phrase-index";
@@ -6,7 +6,6 @@ import { createPhraseIndex, normalizePhrase } from "./phrase-index";
 const MAX_MARKER_LENGTH = 60;
 const MAX_SEARCH_LENGTH = 200;
 const STATUSES = ["declined", "reverted", "pending", "completed"] as const;
-const CURRENCY_CODE_SUFFIX_PATTERN = /\(?\b[A-Z]{3}\)?$/;
 
 export type Direction = "debit" | "credit";
 type Status = (typeof STATUSES)[number];
@@ -14,49 +13,6 @@ type Status = (typeof STATUSES)[number];
 const getMarkerIndex = createLazy(() =>
   createPhraseIndex<MarkerKind>(LANGUAGES.map(({ markers }) => markers)),
 );
-
-const removeSpaces = (text: string) => normalizePhrase(text).replaceAll(" ", "");
-
-/** Keys have no spaces, because some banks letter-space their summary lines. */
-const getSummaryReasons = createLazy(() => {
-  const reasons = new Map<string, SkipReason>();
-  for (const { markers } of LANGUAGES) {
-    for (const phrase of markers.balance ?? []) reasons.set(removeSpaces(phrase), "balance_line");
-    for (const phrase of markers.total ?? []) reasons.set(removeSpaces(phrase), "total_line");
-  }
-  return reasons;
-});
-
-const getSummarySuffixes = createLazy(() => [
-  "",
-  ...LANGUAGES.flatMap(({ markers }) => markers.suffix ?? []).map(removeSpaces),
-]);
-
-/** Returns whether a balance or total phrase starts with `prefix`: a cheap filter to memoise. */
-export function isSummaryPrefix(prefix: string): boolean {
-  return getSummaryPrefixes().has(removeSpaces(prefix).slice(0, SUMMARY_PREFIX_LENGTH));
-}
-
-export const SUMMARY_PREFIX_LENGTH = 4;
-
-const getSummaryPrefixes = createLazy(() => {
-  const lengths = Array.from({ length: SUMMARY_PREFIX_LENGTH + 1 }, (_, length) => length);
-  const phrases = [...getSummaryReasons().keys()];
-  return new Set(phrases.flatMap((phrase) => lengths.map((length) => phrase.slice(0, length))));
-});
-
-/** Recognises a whole balance or total phrase, optionally followed by a date or a currency. */
-export function findSummaryReason(text: string): SkipReason | null {
-  if (text.length > MAX_MARKER_LENGTH) return null;
-  const hasFigure = /\d/.test(text);
-  const phrase = removeSpaces(hasFigure ? text.replace(CURRENCY_CODE_SUFFIX_PATTERN, "") : text);
-  for (const suffix of hasFigure ? getSummarySuffixes() : [""]) {
-    if (!phrase.endsWith(suffix)) continue;
-    const reason = getSummaryReasons().get(phrase.slice(0, phrase.length - suffix.length));
-    if (reason) return reason;
-  }
-  return null;
-}
 
 /** Reads a direction cell: "D", "Credit", "+", or a phrase that ends in one, "POS debit". */
 export function findDirection(text: string): Direction | null {
@@ -68,6 +24,17 @@ export function findDirection(text: string): Direction | null {
   const { matchWhole } = getMarkerIndex();
   const kinds = [...matchWhole(phrase), ...(lastWord.length > 3 ? matchWhole(lastWord) : [])];
   return kinds.find((kind) => kind === "debit" || kind === "credit") ?? null;
+}
+
+/** Reads a direction column. Under "Cargo/Abono", C and A are the heading's own initials. */
+export function createDirectionReader(label: string): (text: string) => Direction | null {
+  const labelWords = normalizePhrase(label)
+    .split(" ")
+    .filter((word) => word.length > 1 && findDirection(word));
+  return memoize((text) => {
+    const initial = text.length === 1 ? normalizePhrase(text) : "";
+    return findDirection(labelWords.find((word) => word[0] === initial) ?? text);
+  });
 }
 
 export function findStatus(text: string): Status | null {
