@@ -11,17 +11,19 @@ import { CategoryTile } from "./category-tile";
 
 type CategoryGridProps = {
   selectedCategoryId: string | undefined;
-  /** A system category that is not offered. */
-  hiddenCategoryKey?: CategoryKey;
+  /** System categories that are not offered. */
+  hiddenCategoryKeys?: CategoryKey[];
   onSelect: (categoryId: string) => void;
 };
 
 /** Every category as a tile to choose from. */
 export function CategoryGrid(props: CategoryGridProps): ReactNode {
-  const { selectedCategoryId, hiddenCategoryKey, onSelect } = props;
+  const { selectedCategoryId, hiddenCategoryKeys = [], onSelect } = props;
   const { t } = useTranslation();
   const { data: categories = [] } = useCategories();
-  const offeredCategories = categories.filter(({ key }) => key !== hiddenCategoryKey);
+  const offeredCategories = categories.filter(
+    ({ key }) => !key || !hiddenCategoryKeys.includes(key),
+  );
   const widthClass = useHasLargeText() ? "w-1/2" : "w-1/3";
   return (
     <View role="radiogroup" aria-label={t("common.category")} className="flex-row flex-wrap">

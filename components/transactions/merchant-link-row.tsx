@@ -1,18 +1,20 @@
 import Store from "lucide-react-native/icons/store";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { IconTile } from "@/components/ui/icon-tile";
 import { ListRow } from "@/components/ui/list-row";
 
-type MerchantLinkRowProps = { merchantName: string; onPress: () => void };
+type MerchantLinkRowProps = { merchantName: string; subtitle: string; onPress: () => void };
 
-export function MerchantLinkRow({ merchantName, onPress }: MerchantLinkRowProps): ReactNode {
-  const { t } = useTranslation();
+export function MerchantLinkRow({
+  merchantName,
+  subtitle,
+  onPress,
+}: MerchantLinkRowProps): ReactNode {
   return (
     <ListRow
       leading={<IconTile icon={Store} />}
       title={merchantName}
-      subtitle={t("transactions.merchantTrend")}
+      subtitle={subtitle}
       hasChevron
       onPress={onPress}
     />

@@ -15,7 +15,7 @@ export type ListedTransaction = Pick<
 > & {
   /** Null without an exchange rate. */
   baseAmountMinor: number | null;
-  category: Pick<Category, "name" | "color" | "icon">;
+  category: Pick<Category, "id" | "name" | "color" | "icon">;
   accountName: string;
 };
 
@@ -81,7 +81,12 @@ export async function listTransactionPage(
       excluded,
       note,
       baseAmountMinor: amountSql.baseAmountMinor,
-      category: { name: categories.name, color: categories.color, icon: categories.icon },
+      category: {
+        id: categories.id,
+        name: categories.name,
+        color: categories.color,
+        icon: categories.icon,
+      },
       accountName: accounts.name,
     })
     .from(transactions)

@@ -11,6 +11,10 @@ jest.mock("@gorhom/bottom-sheet", () => ({
   __esModule: true,
   ...require("@gorhom/bottom-sheet/mock"),
 }));
+// Metro bundles the source. In the compiled copy, Babel cannot find the gesture's worklets.
+jest.mock("react-native-gesture-handler/ReanimatedSwipeable", () =>
+  require("react-native-gesture-handler/src/components/ReanimatedSwipeable"),
+);
 jest.mock("expo-localization", () => ({
   getLocales: () => [{ languageTag: "en-GB", currencyCode: "GBP", regionCode: "GB" }],
   getCalendars: () => [{ firstWeekday: 2 }],

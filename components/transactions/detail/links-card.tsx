@@ -6,7 +6,7 @@ import { IconTile } from "@/components/ui/icon-tile";
 import { ListRow } from "@/components/ui/list-row";
 import { getMonth } from "@/lib/dates/iso-month";
 import type { TransactionDetail } from "@/lib/db/transactions";
-import { openMerchant, openSeries } from "@/lib/navigation";
+import { openMerchant, openSeries, openTransactionList } from "@/lib/navigation";
 import { MerchantLinkRow } from "../merchant-link-row";
 
 export function LinksCard({
@@ -16,6 +16,8 @@ export function LinksCard({
 }): ReactNode {
   const { t } = useTranslation();
   const { merchantName, normalizedMerchant, date } = transaction;
+  // The merchant screen analyses spending, so a payer leads to the list instead.
+  const isMoneyOut = transaction.amountMinor < 0;
   return (
     <ListCard>
       {series && series.status !== "dismissed" && (
@@ -29,7 +31,12 @@ export function LinksCard({
       )}
       <MerchantLinkRow
         merchantName={merchantName}
-        onPress={() => openMerchant(normalizedMerchant, { month: getMonth(date) })}
+        subtitle={t(isMoneyOut ? "transactions.merchantTrend" : "transactions.merchantHistory")}
+        onPress={() =>
+          isMoneyOut
+            ? openMerchant(normalizedMerchant, { month: getMonth(date) })
+            : openTransactionList({ normalizedMerchant })
+        }
       />
     </ListCard>
   );

@@ -1,6 +1,7 @@
 import { useForm, useStore } from "@tanstack/react-form";
-import type { ReactNode } from "react";
+import { type ReactNode, useRef } from "react";
 import { useTranslation } from "react-i18next";
+import type { TextInput } from "react-native";
 import { z } from "zod";
 import { EditSheet } from "@/components/settings/edit-sheet";
 import { TextField } from "@/components/ui/text-field";
@@ -17,6 +18,7 @@ type NoteEditorProps = { transaction: Transaction; onClose: () => void };
 export function NoteEditor({ transaction, onClose }: NoteEditorProps): ReactNode {
   const { t } = useTranslation();
   const { mutate: saveNote, status } = useSaveNote(onClose);
+  const inputRef = useRef<TextInput>(null);
   const form = useForm({
     defaultValues: { note: transaction.note ?? "" },
     validators: { onChange: noteSchema },
@@ -30,12 +32,13 @@ export function NoteEditor({ transaction, onClose }: NoteEditorProps): ReactNode
       hasChanges={hasChanges}
       saveStatus={status}
       onSave={() => form.handleSubmit()}
+      onOpen={() => inputRef.current?.focus()}
       onClose={onClose}
     >
       <form.Field name="note">
         {(field) => (
           <TextField
-            autoFocus
+            ref={inputRef}
             multiline
             label={t("transactions.note.label")}
             value={field.state.value}

@@ -3,6 +3,7 @@ import { type ReactElement, type ReactNode, type Ref, useState } from "react";
 import { CardSegment } from "@/components/ui/card";
 import { useContentStyle } from "@/components/ui/screen";
 import type { TransactionPage } from "@/lib/db/transaction-list";
+import { openTransaction } from "@/lib/navigation";
 import { DayHeader } from "./day-header";
 import { buildListItems, type ListItem } from "./list-items";
 import { SwipeableRow } from "./swipeable-row";
@@ -32,16 +33,21 @@ export function DayGroupedList({
 
   const renderItem = ({ item }: { item: ListItem }): ReactElement => {
     if (item.type === "day") return <DayHeader date={item.date} totalMinor={item.totalMinor} />;
+    const isOpen = item.key === openRowKey;
     const actions = listRowActions(item.transaction);
     return (
       <CardSegment isFirst={item.isFirst} isLast={item.isLast}>
         <SwipeableRow
           actions={actions}
-          isOpen={item.key === openRowKey}
+          isOpen={isOpen}
           onOpen={() => setOpenRowKey(item.key)}
           onClose={() => setOpenRowKey((key) => (key === item.key ? undefined : key))}
         >
-          <TransactionRow transaction={item.transaction} actions={actions} />
+          <TransactionRow
+            transaction={item.transaction}
+            actions={actions}
+            onPress={() => !isOpen && openTransaction(item.transaction.id)}
+          />
         </SwipeableRow>
       </CardSegment>
     );

@@ -71,6 +71,7 @@ export function ListHeader({ filter, totals, merchantName }: ListHeaderProps): R
           {normalizedMerchant && (
             <MerchantLinkRow
               merchantName={merchantName}
+              subtitle={t("transactions.merchantTrend")}
               onPress={() => openMerchant(normalizedMerchant, parameters)}
             />
           )}

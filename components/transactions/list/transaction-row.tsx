@@ -10,7 +10,6 @@ import { useBaseCurrency } from "@/hooks/use-base-currency";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useHasLargeText } from "@/hooks/use-theme";
 import type { ListedTransaction } from "@/lib/db/transaction-list";
-import { openTransaction } from "@/lib/navigation";
 import type { RowAction } from "./swipeable-row";
 
 type RowProps = { transaction: ListedTransaction };
@@ -27,7 +26,7 @@ function RowAmount({ transaction }: RowProps): ReactNode {
       <Text
         variant="amount"
         tone={excluded ? "mutedForeground" : countedTone}
-        className={excluded ? "line-through" : "no-underline"}
+        className={excluded ? "line-through" : undefined}
       >
         {isConverted ? formatSignedMoney(baseAmountMinor) : originalAmount}
       </Text>
@@ -57,18 +56,20 @@ function RowSubtitle({ transaction: { category, accountName, note } }: RowProps)
   );
 }
 
-/** `actions` are offered to screen readers, which cannot swipe. */
-export function TransactionRow({
-  transaction,
-  actions,
-}: RowProps & { actions: RowAction[] }): ReactNode {
+type TransactionRowProps = RowProps & {
+  /** Offered to screen readers, which cannot swipe. */
+  actions: RowAction[];
+  onPress: () => void;
+};
+
+export function TransactionRow({ transaction, actions, onPress }: TransactionRowProps): ReactNode {
   return (
     <ListRow
       leading={<CategoryTile category={transaction.category} />}
       title={transaction.merchantName}
       subtitle={<RowSubtitle transaction={transaction} />}
       value={<RowAmount transaction={transaction} />}
-      onPress={() => openTransaction(transaction.id)}
+      onPress={onPress}
       accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
       onAccessibilityAction={({ nativeEvent }) =>
         actions.find(({ name }) => name === nativeEvent.actionName)?.onPress()

@@ -59,7 +59,7 @@ export function MerchantQueue({
         <View className="p-1">
           <CategoryGrid
             selectedCategoryId={undefined}
-            hiddenCategoryKey="uncategorised"
+            hiddenCategoryKeys={["income", "uncategorised"]}
             onSelect={chooseCategory}
           />
         </View>

@@ -37,6 +37,7 @@ function StepResult({ step: { merchant, change } }: { step: SortingStep }): Reac
 export function SortingFooter({ sorting }: { sorting: MerchantSorting }): ReactNode {
   const { t } = useTranslation();
   const { currentMerchant, lastStep, undoLastStep, skipMerchant } = sorting;
+  const isAllSorted = sorting.query.data?.summary.merchantCount === 0;
   return (
     <>
       {lastStep && <StepResult step={lastStep} />}
@@ -50,7 +51,7 @@ export function SortingFooter({ sorting }: { sorting: MerchantSorting }): ReactN
           className="flex-1"
         />
         <Button
-          variant={currentMerchant ? "secondary" : "primary"}
+          variant={isAllSorted ? "primary" : "secondary"}
           label={t(currentMerchant ? "transactions.sort.skip" : "transactions.sort.done")}
           onPress={currentMerchant ? skipMerchant : goBack}
           className="flex-1"
