@@ -1,7 +1,7 @@
 import { revalidateLogic, useField, useForm, useStore } from "@tanstack/react-form";
-import type { ReactNode } from "react";
+import { type ReactNode, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { type TextInput, View } from "react-native";
 import { CategoryTile } from "@/components/categories/category-tile";
 import { TextField } from "@/components/ui/text-field";
 import { useSaveCategory } from "@/hooks/use-categories";
@@ -31,6 +31,7 @@ export function CategorySheet(props: CategorySheetProps): ReactNode {
     onClose();
   });
   const deletion = useCategoryDeletion(category, onClose);
+  const nameInputRef = useRef<TextInput>(null);
   const schema = createCategorySchema(otherCategories.map(({ name }) => name));
   const form = useForm({
     defaultValues: {
@@ -41,6 +42,8 @@ export function CategorySheet(props: CategorySheetProps): ReactNode {
     validationLogic: revalidateLogic(),
     validators: { onDynamic: schema },
     onSubmit: ({ value }) => save.mutate({ id: category?.id, ...schema.parse(value) }),
+    // On a small phone the name and its error have scrolled out of view above the Save button.
+    onSubmitInvalid: () => nameInputRef.current?.focus(),
   });
   const nameField = useField({ form, name: "name" });
   const colorField = useField({ form, name: "color" });
@@ -65,6 +68,7 @@ export function CategorySheet(props: CategorySheetProps): ReactNode {
         </View>
         <View className="flex-1">
           <TextField
+            ref={nameInputRef}
             label={t("settings.categories.name")}
             placeholder={t("settings.categories.namePlaceholder")}
             value={nameField.state.value}

@@ -20,8 +20,8 @@ export function ImportRow({ summary, onDelete }: ImportRowProps): ReactNode {
     summary;
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const importDate = formatDate(toIsoDate(new Date(importedAt)), "medium");
-  const counts = [
+  const details = [
+    formatDate(toIsoDate(new Date(importedAt)), "medium"),
     t("settings.imports.added", { count: rowsAdded }),
     rowsDuplicate > 0 && t("settings.imports.duplicates", { count: rowsDuplicate }),
     rowsError > 0 && t("settings.imports.errors", { count: rowsError }),
@@ -29,11 +29,7 @@ export function ImportRow({ summary, onDelete }: ImportRowProps): ReactNode {
   return (
     <ListRow
       title={fileName}
-      subtitle={
-        <RowDetails
-          lines={[`${accountName} · ${importDate}`, counts.filter(Boolean).join(" · ")]}
-        />
-      }
+      subtitle={<RowDetails lines={[accountName, details.filter(Boolean).join(" · ")]} />}
       leading={<IconTile icon={SOURCE_ICONS[source]} />}
       isMultiline
       trailing={

@@ -120,6 +120,7 @@ describe("erasing all data", () => {
     await screen.findAllByText("€20.00");
     await pressControl("Settings", "tab");
     await confirmErasure();
+    await screen.findByText("See where your money goes");
     // With Overview's queries unanswered, only a cached result could put a figure on the screen.
     const { execute } = connection;
     connection.execute = (sql, parameters) =>
