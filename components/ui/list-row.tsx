@@ -15,6 +15,8 @@ type ListRowProps = Omit<PressableProps, "children" | "style"> & {
   subtitle?: ReactNode;
   /** Lets the title and subtitle wrap, for sentences. Names stay on one line. */
   isMultiline?: boolean;
+  /** Reserves more width for the title and subtitle, so a long value wraps below them sooner. */
+  hasWideTitle?: boolean;
   leading?: ReactNode;
   /** Figures at the end of the row, usually a `RowValue`. Under large text they go below the title. */
   value?: ReactNode;
@@ -25,10 +27,12 @@ type ListRowProps = Omit<PressableProps, "children" | "style"> & {
 
 /** The row of every list. It is a button when it has `onPress`. */
 export function ListRow(props: ListRowProps): ReactNode {
-  const { title, titleTone, titleAccessory, subtitle, isMultiline, ...layoutProps } = props;
+  const { title, titleTone, titleAccessory, subtitle, isMultiline, hasWideTitle, ...layoutProps } =
+    props;
   const { leading, value, trailing, hasChevron, className, ...pressableProps } = layoutProps;
   const hasLargeText = useHasLargeText();
   const lineCount = isMultiline || hasLargeText ? undefined : 1;
+  const titleBasis = hasWideTitle ? "basis-28" : "basis-20";
   const rowClasses = cx("min-h-[52px] flex-row items-center gap-3 px-4 py-3", className);
 
   const content = (
@@ -36,7 +40,7 @@ export function ListRow(props: ListRowProps): ReactNode {
       {leading}
       {/* A value too wide to leave the title room wraps below it; an amount never truncates. */}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
-        <View className={cx("shrink grow", hasLargeText ? "basis-full" : "basis-20")}>
+        <View className={cx("shrink grow", hasLargeText ? "basis-full" : titleBasis)}>
           <View className="flex-row flex-wrap items-center gap-x-1.5">
             <Text variant="rowTitle" tone={titleTone} numberOfLines={lineCount} className="shrink">
               {title}
