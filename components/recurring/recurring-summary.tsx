@@ -31,6 +31,7 @@ export function RecurringSummary({ groups, actions }: RecurringSummaryProps): Re
   const { toReview, comingUp, lapsed } = groups;
   const isPreview = comingUp.length === 0 && toReview.length > 0;
   const totals = getSeriesTotals(isPreview ? toReview : comingUp, today);
+  const [currency] = totals.unconvertedCurrencies;
   return (
     <View className="gap-3">
       <Card>
@@ -55,7 +56,7 @@ export function RecurringSummary({ groups, actions }: RecurringSummaryProps): Re
           />
         )}
       </Card>
-      {totals.unconvertedCount > 0 && (
+      {currency !== undefined && (
         <Banner
           icon={TriangleAlert}
           tone="warning"
@@ -63,7 +64,7 @@ export function RecurringSummary({ groups, actions }: RecurringSummaryProps): Re
             currencies: totals.unconvertedCurrencies.join(", "),
           })}
           detail={t("recurring.summary.withoutRate", { count: totals.unconvertedCount })}
-          onPress={() => router.push("/settings/rates")}
+          onPress={() => router.push({ pathname: "/settings/rates", params: { currency } })}
         />
       )}
       {lapsed.some((series) => isAwaitingStatement(series, today)) && (

@@ -91,6 +91,7 @@ export function SeriesRow({ series, group, actions }: SeriesRowProps): ReactNode
       <ListRow
         leading={<CategoryTile category={category} />}
         title={name}
+        hasWideTitle
         titleAccessory={
           series.isSubscription && (
             <View className="py-0.5">

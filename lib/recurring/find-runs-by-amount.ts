@@ -55,7 +55,9 @@ function countAmountsNear(amounts: Float64Array, priceMinor: number, percent: nu
 
 /** Finds fixed-price runs that account for most of the charges near their price. */
 export function findIdenticalAmountRuns(charges: TimedCharge[]): Run[] {
-  const runs = groupByAmount(charges).flatMap(findRegularRuns);
+  const runs = groupByAmount(charges)
+    .filter((group) => group.length >= MINIMUM_CHARGE_COUNT)
+    .flatMap(findRegularRuns);
   if (runs.length === 0) return [];
   const allAmounts = listSortedAmounts(charges);
   const purchaseAmounts = listSortedAmounts(listUnlinkedCharges(charges, runs));
