@@ -69,7 +69,10 @@ function parseAffixes(template: string): Affixes | null {
   const isNegative = text.includes("-") || /\(.*0.*\)/.test(text);
   const affixes: Affixes = { isNegative, direction: null, currencyText: "" };
   for (const word of text.match(AFFIX_WORD_PATTERN) ?? []) {
-    const direction = DIRECTION_CODE_PATTERN.test(word) ? findDirection(word) : null;
+    // One letter directly before a number is a reference such as "A12".
+    const isReference = word.length === 1 && text.startsWith(`${word}0`);
+    const direction =
+      !isReference && DIRECTION_CODE_PATTERN.test(word) ? findDirection(word) : null;
     if (direction) affixes.direction = direction;
     else if (listCurrencyCodes(word).length > 0) affixes.currencyText = word;
     else if (word !== ".") return null;

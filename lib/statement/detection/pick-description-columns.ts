@@ -1,6 +1,7 @@
 import { sumBy } from "@/lib/collections";
 import type { ColumnMapping } from "../column-mapping";
 import { countMatches, findBest, getMatchRatio } from "../scoring";
+import type { Cell } from "../statement-table";
 import { hasConcept } from "../vocabulary/header-concepts";
 import { findDirection } from "../vocabulary/markers";
 import { type ColumnProfile, getDistinctRatio, isConstant } from "./profile-columns";
@@ -42,13 +43,9 @@ function scoreText(profile: ColumnProfile): number {
  * can, so that every export of one bank gives a transaction the same description.
  */
 export function pickDescriptionColumns(profiles: ColumnProfile[]): DescriptionColumns {
-  const allTexts = profiles.filter(
-    ({ amountRatio, dateRatio }) => amountRatio < 0.9 && dateRatio < 0.9,
+  const texts = profiles.filter(
+    (profile) => profile.amountRatio < 0.9 && profile.dateRatio < 0.9 && !holdsIdentifiers(profile),
   );
-  const varied = allTexts.filter(
-    (profile) => !holdsDirections(profile) && !holdsIdentifiers(profile),
-  );
-  const texts = varied.some((profile) => scoreText(profile) > 0) ? varied : allTexts;
   const listRole = (role: TextRole) => texts.filter((profile) => getTextRole(profile) === role);
   const [payer, payee] = [pickNamed(listRole("payer")), pickNamed(listRole("payee"))];
   const hasBothParties = payer !== undefined && payee !== undefined;
@@ -56,7 +53,7 @@ export function pickDescriptionColumns(profiles: ColumnProfile[]): DescriptionCo
     ...listRole("counterparty"),
     ...(hasBothParties ? [] : [payee ?? payer]),
   ].filter((profile) => profile !== undefined);
-  const memos = [...listRole("description"), ...listRole("memo")];
+  const memos = [...dropDirectionColumns(listRole("description")), ...listRole("memo")];
   // A bare "Name" that never changes is the account holder's.
   const names = listRole("name").filter(
     (name) => memos.length === 0 || !isConstant(name) || memos.every(isConstant),
@@ -69,7 +66,7 @@ export function pickDescriptionColumns(profiles: ColumnProfile[]): DescriptionCo
   const labelled = hasBothParties ? [payer, payee, ...columns] : columns;
   const guessed = coversMostRows(labelled)
     ? []
-    : guessColumns(texts.filter((text) => !labelled.includes(text)));
+    : guessColumns(dropDirectionColumns(texts.filter((text) => !labelled.includes(text))));
   return {
     descriptionColumns: [...parties, ...guessed, ...columns.slice(parties.length)].map(
       ({ index }) => index,
@@ -79,14 +76,12 @@ export function pickDescriptionColumns(profiles: ColumnProfile[]): DescriptionCo
   };
 }
 
-/** A column headed "Details" may hold nothing but "Debit" and "Credit". */
-function holdsDirections({ values }: ColumnProfile): boolean {
-  return (
-    getMatchRatio(
-      values,
-      (cell) => !String(cell).includes(" ") && findDirection(String(cell)) !== null,
-    ) > 0.6
-  );
+/** A column headed "Details" may hold nothing but "Debit" and "Credit"; it is the last resort. */
+function dropDirectionColumns(profiles: ColumnProfile[]): ColumnProfile[] {
+  const isDirection = (cell: Cell) =>
+    !String(cell).includes(" ") && findDirection(String(cell)) !== null;
+  const others = profiles.filter(({ values }) => getMatchRatio(values, isDirection) <= 0.6);
+  return others.some((profile) => scoreText(profile) > 0) ? others : profiles;
 }
 
 /** A column headed "Counterparty" may hold account numbers. */

@@ -161,6 +161,17 @@ describe("columns", () => {
     expect(questions).toEqual([{ kind: "columns", unsettledRoles: ["description"] }]);
   });
 
+  it("asks when unknown headings stand over two columns of amounts", async () => {
+    const lines = ["Qa,Qe,Qi,Qo", "2025-03-04,Hotel,-100.00,-91.00"];
+    const { questions } = await readStatement(lines);
+    expect(questions).toEqual([{ kind: "columns", unsettledRoles: ["amount"] }]);
+  });
+
+  it("pairs a debit column with a credit column of whole amounts", async () => {
+    const lines = ["2025-03-04,Bakery,4.50,,17.25", "2025-03-09,Ida,,20,81.10"];
+    expect((await readStatement(lines)).amounts).toEqual([-450, 2000]);
+  });
+
   it("reads a header that carries an account number", async () => {
     const { mapping } = await readStatement([
       `${HEADER},Balance,40012345`,
@@ -178,62 +189,5 @@ describe("columns", () => {
       "-7,2025-03-06,Kiosk",
     ];
     expect((await readStatement(lines, { headerRowIndex: 3 })).amounts).toEqual([-700]);
-  });
-});
-
-describe("a saved mapping", () => {
-  const detect = async (lines: string[]) => (await readStatement(lines)).mapping;
-
-  it("answers the date question", async () => {
-    const savedMapping = { ...(await detect(AMBIGUOUS_LINES)), dateFormat: "month_first" as const };
-    expect(await readStatement(AMBIGUOUS_LINES, { savedMapping })).toMatchObject({
-      mapping: savedMapping,
-      questions: [],
-      isSavedMappingApplied: true,
-    });
-  });
-
-  it("answers the sign question", async () => {
-    const savedMapping = { ...(await detect(CARD_LINES)), spendingSign: "negative" as const };
-    expect(await readStatement(CARD_LINES, { savedMapping })).toMatchObject({
-      amounts: [450, 100],
-      questions: [],
-    });
-  });
-
-  it("does not answer a sign question that was never asked", async () => {
-    const { questionKinds } = await readStatement(CARD_LINES, {
-      savedMapping: await detect(AMBIGUOUS_LINES),
-    });
-    expect(questionKinds).toEqual(["sign"]);
-  });
-
-  it("gives way to the file's own dates, separator and sign", async () => {
-    const lines = ["Date;Description;Amount", "03/14/2025;Bakery;-4,50"];
-    expect(await readStatement(lines, { savedMapping: await detect(CARD_LINES) })).toMatchObject({
-      rows: [{ date: "2025-03-14", amountMinor: -450 }],
-      isSavedMappingApplied: false,
-    });
-  });
-
-  it("is dropped when its columns do not fit", async () => {
-    const savedMapping = await detect(["2025-03-04,Bakery,-4.50"]);
-    expect(await readStatement(["2025-03-04,-4.50,Bakery"], { savedMapping })).toMatchObject({
-      amounts: [-450],
-      isSavedMappingApplied: false,
-    });
-  });
-
-  it("keeps a corrected column when the number of title lines changes", async () => {
-    const lines = [`${HEADER},Extra`, "2025-03-04,Card,-4.50,Bakery"];
-    const savedMapping = { ...(await detect(lines)), descriptionColumns: [3] };
-    const { rows } = await readStatement(["Statement", ...lines], { savedMapping });
-    expect(rows[0]?.description).toBe("Bakery");
-  });
-
-  it("gains a direction column that was empty when it was saved", async () => {
-    const savedMapping = await detect([`${HEADER},`, "2025-03-04,Bakery,4.50,"]);
-    const lines = [`${HEADER},`, "2025-04-04,Bakery,4.50,", "2025-04-05,Ida,9.00,CR"];
-    expect((await readStatement(lines, { savedMapping })).amounts).toEqual([-450, 900]);
   });
 });

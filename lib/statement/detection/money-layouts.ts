@@ -1,0 +1,24 @@
+import { areExclusive } from "./money-candidates";
+import type { MoneyColumns } from "./pick-money-columns";
+import type { ColumnProfile } from "./profile-columns";
+
+/** One signed column, or a debit column and a credit column. */
+export type Layout = ColumnProfile[];
+
+/** Lists the layouts from left to right, a pair before its first column alone. */
+export function listLayouts(candidates: ColumnProfile[]): Layout[] {
+  return candidates.flatMap((first, position) => {
+    const seconds = candidates.slice(position + 1).filter((second) => areExclusive(first, second));
+    return [...seconds.map((second) => [first, second]), [first]];
+  });
+}
+
+export function toColumns([first, second]: Layout, balanceColumn: number | null): MoneyColumns {
+  return {
+    amountColumn: second ? null : (first?.index ?? null),
+    debitColumn: second ? (first?.index ?? null) : null,
+    creditColumn: second?.index ?? null,
+    balanceColumn,
+    feeColumn: null,
+  };
+}
