@@ -37,7 +37,11 @@ export function useImportMapping(): ImportMapping {
     void runTask("reading", async (task) => {
       // A saved mapping has its own header row, so it cannot serve a corrected one.
       const profile = "headerRowIndex" in corrections ? undefined : findProfile(file, account);
-      const options = { accountCurrency: account.currency, savedMapping: profile?.mapping };
+      const options = {
+        accountCurrency: account.currency,
+        savedMapping: profile?.mapping,
+        isFromOtherAccount: profile && profile.accountId !== account.id,
+      };
       const result = await mapStatement(file, { ...options, ...corrections }, task);
       if (!result.ok) return setErrorKey(`statement.readErrors.${result.errorCode}`);
       setMapped({ ...result.value, file, account });

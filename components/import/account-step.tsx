@@ -7,7 +7,6 @@ import {
   KeyboardStickyView,
 } from "react-native-keyboard-controller";
 import { useDispatch } from "react-redux";
-import { Button } from "@/components/ui/button";
 import { ErrorState } from "@/components/ui/empty-state";
 import { ScrollContent, useContentStyle } from "@/components/ui/screen";
 import { ListSkeleton } from "@/components/ui/skeleton";
@@ -21,6 +20,7 @@ import { accountChosen } from "@/store/import-wizard-slice";
 import { useAppSelector } from "@/store/store";
 import { AccountList } from "./account-list";
 import { CurrencyField } from "./currency-field";
+import { WizardButton } from "./wizard-button";
 import { WizardScreen } from "./wizard-screen";
 
 /** Keeps the focused input and its error clear of the button, which rises with the keyboard. */
@@ -50,7 +50,7 @@ function AccountForm(props: AccountStepProps & { accounts: AccountWithCoverage[]
 
   const footer = (
     <KeyboardStickyView>
-      <Button label={t("import.account.continue")} onPress={submit} />
+      <WizardButton label={t("import.account.continue")} onPress={submit} />
     </KeyboardStickyView>
   );
   return (

@@ -9,7 +9,6 @@ import {
   useWindowDimensions,
   View,
 } from "react-native";
-import { useReducedMotion } from "react-native-reanimated";
 import { Button } from "@/components/ui/button";
 import { Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
@@ -100,13 +99,12 @@ function PageDots({ currentIndex }: { currentIndex: number }): ReactNode {
 export function IntroPanels({ onFinish }: { onFinish: () => void }): ReactNode {
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
-  const isMotionReduced = useReducedMotion();
   const pagerRef = useRef<ScrollView>(null);
   const [currentIndex, setCurrentIndex] = useState(0);
 
   function showPanel(index: number): void {
     setCurrentIndex(index);
-    pagerRef.current?.scrollTo({ x: index * width, animated: !isMotionReduced });
+    pagerRef.current?.scrollTo({ x: index * width });
   }
 
   function handleScroll({

@@ -28,6 +28,8 @@ export type MappedTable = MappingDetection & { table: StatementTable };
 type MappingOptions = {
   accountCurrency: string;
   savedMapping?: SavedMapping;
+  /** Whether `savedMapping` belongs to another account, and so perhaps to another bank. */
+  isFromOtherAccount?: boolean;
   /** The user's corrections. Each is detected when it is omitted. */
   encoding?: string;
   headerRowIndex?: number | null;
@@ -49,6 +51,19 @@ export async function openStatement(
   return { ok: true, value: { bytes, table, headerSignature, fileCurrency } };
 }
 
+/** Answers given for another account never replace a question about date order or sign. */
+async function detectForAccount(
+  table: StatementTable,
+  options: MappingOptions,
+  task: Task,
+): Promise<MappingDetection> {
+  if (!options.isFromOtherAccount) return detectMapping(table, options, task);
+  const unsavedOptions = { ...options, savedMapping: undefined };
+  const detection = await detectMapping(table, unsavedOptions, createSubtask(task, 0, 0.5));
+  if (detection.questions.some(({ kind }) => kind !== "columns")) return detection;
+  return detectMapping(table, options, createSubtask(task, 0.5, 1));
+}
+
 /** Detects the mapping for one account, reading the file again when its encoding is corrected. */
 export async function mapStatement(
   { bytes, table }: OpenedStatement,
@@ -65,7 +80,7 @@ export async function mapStatement(
       : await readTable(bytes, createSubtask(task, 0, READ_PROGRESS_SHARE), encoding);
   if (!result.ok) return result;
   const detectionTask = createSubtask(task, READ_PROGRESS_SHARE, 1);
-  const detection = await detectMapping(result.value, options, detectionTask);
+  const detection = await detectForAccount(result.value, options, detectionTask);
   return { ok: true, value: { ...detection, table: result.value } };
 }
 

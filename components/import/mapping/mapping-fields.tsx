@@ -48,7 +48,7 @@ export function MappingFields(props: MappingFieldProps): ReactNode {
       {renderColumn("dateColumn")}
       <DescriptionField {...columnProps} />
       {renderColumn("amountColumn")}
-      {(!hasAmountColumn || isExpanded) && PAIR_FIELDS.map(renderColumn)}
+      {!hasAmountColumn && PAIR_FIELDS.map(renderColumn)}
       {renderColumn("currencyColumn")}
       {renderColumn("balanceColumn")}
       <DateFormatField {...props} />
@@ -61,6 +61,7 @@ export function MappingFields(props: MappingFieldProps): ReactNode {
         onPress={() => setIsExpanded(!isExpanded)}
       />
       {isExpanded && hasAmountColumn && <SpendingSignField {...props} />}
+      {isExpanded && hasAmountColumn && PAIR_FIELDS.map(renderColumn)}
       {isExpanded && EXTRA_FIELDS.map(renderColumn)}
       {isExpanded && <HeaderRowField {...props} />}
       {isExpanded && table.encoding !== null && (

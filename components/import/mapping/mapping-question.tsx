@@ -11,6 +11,8 @@ import { isPatchApplied, type MappingPatch } from "@/lib/import/correct-mapping"
 import type { ColumnMapping } from "@/lib/statement/column-mapping";
 import type { MappingQuestion } from "@/lib/statement/mapping-question";
 
+const NO_BREAK_SPACE = "\u00a0";
+
 type AnswerProps = { mapping: ColumnMapping; onAnswer: (patch: MappingPatch) => void };
 
 type QuestionCardProps = AnswerProps & {
@@ -80,7 +82,7 @@ export function MappingQuestionView(props: AnswerProps & { question: MappingQues
     label: formatDate(date, years.size > 1 ? "medium" : "dayMonth"),
     mappingPatch,
   }));
-  const labels = answers.map(({ label }) => label);
+  const labels = answers.map(({ label }) => label.replaceAll(" ", NO_BREAK_SPACE));
   const text = t("import.mapping.questions.dateOrder", {
     dateText: question.example.dateText,
     firstDates: labels.slice(0, -1).join(", "),

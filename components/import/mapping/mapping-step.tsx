@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Button } from "@/components/ui/button";
 import { ScrollContent } from "@/components/ui/screen";
 import { useParsedStatement } from "@/hooks/use-import-mapping";
 import { hasRequiredColumns } from "@/lib/statement/column-mapping";
 import { previewRows } from "@/lib/statement/parse-rows";
 import type { ParsedStatement } from "@/lib/statement/parsed-statement";
 import { CurrencyNotice } from "../currency-notice";
+import { WizardButton } from "../wizard-button";
 import { WizardScreen } from "../wizard-screen";
 import type { MappingFieldProps } from "./format-fields";
 import { MappingFields } from "./mapping-fields";
@@ -26,7 +26,7 @@ export function MappingStep({ mapped, actions, onContinue }: MappingStepProps): 
   const statement = useParsedStatement(mapped);
   const preview = previewRows(table, mapping, account.currency, PREVIEW_ROW_COUNT);
   const footer = (
-    <Button
+    <WizardButton
       label={t("import.mapping.confirm")}
       isDisabled={!hasRequiredColumns(mapping)}
       onPress={() => onContinue(statement)}

@@ -45,7 +45,7 @@ function GroupTab({ group, count, isSelected, onSelect }: GroupTabProps): ReactN
         "grow border bg-card px-3 active:opacity-70",
         isCompact
           ? "min-h-11 flex-row items-center gap-2 rounded-button py-2"
-          : "min-w-[28%] rounded-card py-3",
+          : "min-w-[30%] rounded-card py-3",
         isSelected ? "border-primary" : "border-border",
       )}
     >

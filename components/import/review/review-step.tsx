@@ -18,6 +18,7 @@ import { groupReviewItems, type ReviewGroup } from "@/lib/import/review-groups";
 import { goBack } from "@/lib/navigation";
 import { useAppSelector } from "@/store/store";
 import { CurrencyNotice } from "../currency-notice";
+import { WizardButton } from "../wizard-button";
 import { WizardScreen } from "../wizard-screen";
 import { GroupTabs } from "./group-tabs";
 import { MerchantCategorySheet } from "./merchant-category-sheet";
@@ -54,7 +55,8 @@ export function ReviewStep({ reviewed }: { reviewed: ReviewedFile }): ReactNode 
   const { statement, prepared, account } = reviewed;
   const saveImport = useImportSave();
   const choices = useAppSelector((state) => state.importWizard);
-  const [group, setGroup] = useState<ReviewGroup>("new");
+  const needsDecision = prepared.newRows.length === 0 && prepared.likelyDuplicates.length > 0;
+  const [group, setGroup] = useState<ReviewGroup>(needsDecision ? "likelyDuplicates" : "new");
   const [editedRow, setEditedRow] = useState<PreparedRow | null>(null);
   const rows = applyReviewChoices(prepared, choices);
   const itemsByGroup = groupReviewItems(statement, prepared, rows);
@@ -70,7 +72,7 @@ export function ReviewStep({ reviewed }: { reviewed: ReviewedFile }): ReactNode 
   );
   const footer =
     rows.length > 0 ? (
-      <Button
+      <WizardButton
         label={t("import.review.import", { count: rows.length })}
         onPress={() => saveImport(createFileBatch(reviewed, rows))}
       />

@@ -1,0 +1,264 @@
+import { act, fireEvent, screen, waitFor } from "expo-router/testing-library";
+import { createStatementFile } from "@/dev/create-statement-file";
+import { openNodeConnection } from "@/dev/node-connection";
+import { listAccounts } from "@/lib/db/accounts";
+import {
+  chooseFile,
+  confirmImport,
+  createCsvFile,
+  openMapping,
+  openReview,
+  readSample,
+  renderWithFile,
+  submitAccount,
+} from "../support/import-wizard";
+import { pressControl } from "../support/render-app";
+import { createTestDatabase } from "../support/test-database";
+
+const COFFEE_FILE = createCsvFile(
+  "Date,Description,Amount",
+  "2026-12-14,Coffee Corner 1234,-3.80",
+  "2026-12-15,Coffee Corner 5521,-4.20",
+  "2026-12-16,Alder & Finch salary,900.00",
+);
+
+/** A test database that awaits `beforeInsert` whenever transactions are about to be inserted. */
+function createInterceptedDatabase(beforeInsert: () => Promise<void>) {
+  const { execute } = openNodeConnection();
+  return createTestDatabase({
+    connection: {
+      async execute(sql, parameters) {
+        if (sql.includes("insert into transactions")) await beforeInsert();
+        return execute(sql, parameters);
+      },
+    },
+  });
+}
+
+describe("the Account step", () => {
+  it("refuses the name of an existing account", async () => {
+    const { connection, importRows } = await createTestDatabase();
+    await importRows([["2026-11-20", "Green Basket", -1250]]);
+    renderWithFile(connection, COFFEE_FILE);
+
+    await chooseFile();
+    await submitAccount(" checking ");
+
+    expect(await screen.findByText("You already have an account with this name")).toBeOnTheScreen();
+  });
+
+  it("preselects the account last used with the layout", async () => {
+    const { connection, importRows } = await createTestDatabase();
+    await importRows([["2026-11-20", "Green Basket", -1250]], { accountName: "Savings" });
+    const rows = [{ date: "2026-12-20", description: "Green Basket", amountMinor: -990 }];
+    renderWithFile(connection, createStatementFile("december.csv", "EUR", rows));
+
+    await chooseFile();
+
+    expect(await screen.findByRole("radio", { name: /^Savings/ })).toBeChecked();
+  });
+
+  it("gives a new account the currency that the file names", async () => {
+    const { connection } = await createTestDatabase();
+    renderWithFile(
+      connection,
+      createCsvFile("Date,Description,Amount,Currency", "2026-12-14,Kiosk,-3.80,CHF"),
+    );
+
+    await chooseFile();
+
+    expect(await screen.findByRole("button", { name: "Currency: Swiss Franc" })).toBeOnTheScreen();
+  });
+
+  it("keeps the typed name after stepping back from Mapping", async () => {
+    const { connection } = await createTestDatabase();
+    renderWithFile(connection, COFFEE_FILE);
+    await openMapping("Everyday");
+
+    await pressControl("Back");
+
+    expect(await screen.findByLabelText("Account name")).toHaveDisplayValue("Everyday");
+  });
+
+  it("stores no account when the import is discarded", async () => {
+    const { connection, read } = await createTestDatabase();
+    renderWithFile(connection, COFFEE_FILE);
+    await openMapping("Everyday");
+
+    for (const name of ["Back", "Back", "Close", "Discard"]) await pressControl(name);
+
+    expect(await screen.findByRole("tab", { name: "Overview" })).toBeSelected();
+    expect(await read(listAccounts)).toEqual([]);
+  });
+});
+
+describe("the Mapping step", () => {
+  it("says that the rows add up to the running balance", async () => {
+    const { connection } = await createTestDatabase();
+    renderWithFile(connection, readSample("current-account.csv"));
+
+    await openMapping("Checking");
+
+    expect(await screen.findByText(/^All 30 rows read, and they add up/)).toBeOnTheScreen();
+  });
+
+  it("names the line at which the running balance breaks", async () => {
+    const { connection } = await createTestDatabase();
+    const lines = new TextDecoder().decode(readSample("current-account.csv").bytes).split("\n");
+    renderWithFile(connection, createCsvFile(...lines.toSpliced(9, 1)));
+
+    await openMapping("Checking");
+
+    expect(await screen.findByText(/stop adding up .* at line 10\.$/)).toBeOnTheScreen();
+  });
+
+  it("says when the file's currency is not the account's", async () => {
+    const { connection, importRows } = await createTestDatabase();
+    await importRows([["2026-11-20", "Green Basket", -1250]]);
+    renderWithFile(
+      connection,
+      createCsvFile("Date,Description,Amount,Currency", "2026-12-14,Kiosk,-3.80,CHF"),
+    );
+
+    await chooseFile();
+    await pressControl(/^Checking/, "radio");
+    await submitAccount();
+
+    expect(
+      await screen.findByText("This file is in CHF, but Checking is in EUR."),
+    ).toBeOnTheScreen();
+  });
+
+  it("updates the preview when a column is corrected", async () => {
+    const { connection } = await createTestDatabase();
+    renderWithFile(
+      connection,
+      createCsvFile("Date,Description,Amount,Other", "2026-12-14,Kiosk,-3.80,-7.25"),
+    );
+    await openMapping("Checking");
+
+    await pressControl("Amount: Amount");
+    await pressControl(/^Other/, "radio");
+
+    expect(await screen.findByText("−€7.25")).toBeOnTheScreen();
+  });
+
+  it("preselects day first and spending when the file settles neither", async () => {
+    const { connection } = await createTestDatabase();
+    renderWithFile(connection, readSample("credit-card.csv"));
+
+    await openMapping("Card");
+
+    expect(screen.getByRole("radio", { name: "11 February" })).toBeChecked();
+    expect(screen.getByRole("radio", { name: "Money out" })).toBeChecked();
+  });
+
+  it("reuses the saved answers and does not ask again", async () => {
+    const { connection } = await createTestDatabase();
+    renderWithFile(connection, readSample("credit-card.csv"));
+    await openMapping("Card");
+    await pressControl("2 November", "radio");
+    await pressControl("Looks right");
+    await confirmImport();
+
+    await openMapping();
+
+    expect(await screen.findByText("2 Nov 2026")).toBeOnTheScreen();
+    expect(screen.queryByText(/^Does 11\/02\/2026 mean|money out or money in/)).toBeNull();
+  });
+});
+
+describe("the Review step", () => {
+  it.each([
+    ["1 Error", /^Line 6 · The amount/],
+    ["1 Skipped", "Line 10 · Still pending"],
+  ])("lists the rows behind %s with their line and reason", async (tabName, expectedText) => {
+    const { connection } = await createTestDatabase();
+    renderWithFile(connection, readSample("credit-card.csv"));
+    await openReview("Card");
+
+    await pressControl(tabName, "tab");
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it("stores a changed category as manual for every row of the merchant", async () => {
+    const { connection, listTransactions, getCategoryId } = await createTestDatabase();
+    renderWithFile(connection, COFFEE_FILE);
+    await openReview("Checking");
+
+    await pressControl("14 Dec · Eating out");
+    await pressControl("Travel", "radio");
+    await confirmImport();
+
+    const manualRow = { categoryId: await getCategoryId("travel"), categorySource: "manual" };
+    expect(await listTransactions()).toMatchObject([
+      manualRow,
+      manualRow,
+      { categorySource: "default" },
+    ]);
+  });
+
+  it("stays on Review with a message when the write fails", async () => {
+    const { connection, read } = await createInterceptedDatabase(() =>
+      Promise.reject(new Error("disk full")),
+    );
+    renderWithFile(connection, COFFEE_FILE);
+    await openReview("Checking");
+
+    await pressControl("Import 3 transactions");
+
+    expect(await screen.findByText("Could not save; nothing imported")).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: "Import 3 transactions" })).toBeEnabled();
+    expect(await read(listAccounts)).toEqual([]);
+  });
+
+  it("imports once on a double tap", async () => {
+    const beforeInsert = jest.fn().mockResolvedValue(undefined);
+    const { connection } = await createInterceptedDatabase(beforeInsert);
+    renderWithFile(connection, COFFEE_FILE);
+    await openReview("Checking");
+    const button = screen.getByRole("button", { name: "Import 3 transactions" });
+
+    // One act() keeps React from disabling the button between the presses.
+    act(() => {
+      fireEvent.press(button);
+      fireEvent.press(button);
+    });
+    await screen.findByText("3 transactions imported");
+
+    expect(beforeInsert).toHaveBeenCalledTimes(1);
+  });
+
+  it("stores nothing when saving is cancelled", async () => {
+    let resumeInsert = () => {};
+    const insertGate = new Promise<void>((resolve) => {
+      resumeInsert = resolve;
+    });
+    const { connection, listTransactions } = await createInterceptedDatabase(() => insertGate);
+    renderWithFile(connection, COFFEE_FILE);
+    await openReview("Checking");
+
+    await pressControl("Import 3 transactions");
+    await pressControl("Cancel");
+    resumeInsert();
+
+    await waitFor(() =>
+      expect(screen.getByRole("button", { name: "Import 3 transactions" })).toBeEnabled(),
+    );
+    expect(screen.queryByRole("alert")).toBeNull();
+    expect(await listTransactions()).toEqual([]);
+  });
+
+  it("opens Overview on the latest imported month from another tab", async () => {
+    const { connection, importRows } = await createTestDatabase();
+    await importRows([["2027-01-05", "Green Basket", -1250]], { accountName: "Savings" });
+    renderWithFile(connection, COFFEE_FILE, "/settings");
+    await openReview("Checking");
+
+    await confirmImport();
+
+    expect(await screen.findByRole("tab", { name: "Overview" })).toBeSelected();
+    expect(await screen.findByText("December 2026")).toBeOnTheScreen();
+  });
+});
