@@ -1,4 +1,4 @@
-import { revalidateLogic, useField, useForm } from "@tanstack/react-form";
+import { revalidateLogic, useForm, useStore } from "@tanstack/react-form";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
@@ -32,7 +32,7 @@ export function AccountSheet({ account, otherNames, onClose }: AccountSheetProps
     validators: { onDynamic: schema },
     onSubmit: ({ value }) => rename.mutate({ id: account.id, ...schema.parse(value) }),
   });
-  const nameField = useField({ form, name: "name" });
+  const hasChanges = useStore(form.store, (state) => !state.isDefaultValue);
   const deleteMessage = account.coverage
     ? t("settings.accounts.deleteMessage", {
         count: account.transactionCount,
@@ -43,7 +43,7 @@ export function AccountSheet({ account, otherNames, onClose }: AccountSheetProps
   return (
     <EditSheet
       title={t("settings.accounts.edit")}
-      hasChanges={nameField.state.value !== account.name}
+      hasChanges={hasChanges}
       saveStatus={rename.status}
       onSave={() => form.handleSubmit()}
       onClose={onClose}
@@ -55,14 +55,18 @@ export function AccountSheet({ account, otherNames, onClose }: AccountSheetProps
         onConfirm: () => deletion.mutate(account.id),
       }}
     >
-      <TextField
-        label={t("settings.accounts.name")}
-        value={nameField.state.value}
-        onChangeText={nameField.handleChange}
-        errorMessage={translateFieldError(t, nameField.state.meta.errors)}
-        returnKeyType="done"
-        onSubmitEditing={() => form.handleSubmit()}
-      />
+      <form.Field name="name">
+        {(field) => (
+          <TextField
+            label={t("settings.accounts.name")}
+            value={field.state.value}
+            onChangeText={field.handleChange}
+            errorMessage={translateFieldError(t, field.state.meta.errors)}
+            returnKeyType="done"
+            onSubmitEditing={() => form.handleSubmit()}
+          />
+        )}
+      </form.Field>
     </EditSheet>
   );
 }

@@ -45,7 +45,6 @@ export function CategorySheet(props: CategorySheetProps): ReactNode {
     // On a small phone the name and its error have scrolled out of view above the Save button.
     onSubmitInvalid: () => nameInputRef.current?.focus(),
   });
-  const nameField = useField({ form, name: "name" });
   const colorField = useField({ form, name: "color" });
   const iconField = useField({ form, name: "icon" });
   const hasChanges = useStore(form.store, (state) => !state.isDefaultValue);
@@ -67,16 +66,20 @@ export function CategorySheet(props: CategorySheetProps): ReactNode {
           <CategoryTile category={{ color, icon }} size="large" />
         </View>
         <View className="flex-1">
-          <TextField
-            ref={nameInputRef}
-            label={t("settings.categories.name")}
-            placeholder={t("settings.categories.namePlaceholder")}
-            value={nameField.state.value}
-            onChangeText={nameField.handleChange}
-            errorMessage={translateFieldError(t, nameField.state.meta.errors)}
-            hint={isUncategorised ? t("settings.categories.fallbackHint") : undefined}
-            returnKeyType="done"
-          />
+          <form.Field name="name">
+            {(field) => (
+              <TextField
+                ref={nameInputRef}
+                label={t("settings.categories.name")}
+                placeholder={t("settings.categories.namePlaceholder")}
+                value={field.state.value}
+                onChangeText={field.handleChange}
+                errorMessage={translateFieldError(t, field.state.meta.errors)}
+                hint={isUncategorised ? t("settings.categories.fallbackHint") : undefined}
+                returnKeyType="done"
+              />
+            )}
+          </form.Field>
         </View>
       </View>
       <ColorPicker value={color} onChange={colorField.handleChange} />

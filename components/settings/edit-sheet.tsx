@@ -29,7 +29,8 @@ type EditSheetProps = {
 
 /**
  * A sheet around a small form. A confirmation replaces the sheet, which a swipe may already have
- * dismissed, so the form's state must live in the caller.
+ * dismissed, so the form's state must live in the caller. A text input needs `form.Field` around
+ * it: props cross the sheet's portal one render late, which moves the caret and drops characters.
  */
 export function EditSheet(props: EditSheetProps): ReactNode {
   const { title, hasChanges, saveStatus, onSave, onOpen, onClose, deletion, children } = props;

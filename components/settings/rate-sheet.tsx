@@ -1,4 +1,4 @@
-import { revalidateLogic, useField, useForm } from "@tanstack/react-form";
+import { revalidateLogic, useForm, useStore } from "@tanstack/react-form";
 import { getLocales } from "expo-localization";
 import { type ReactNode, useRef } from "react";
 import { useTranslation } from "react-i18next";
@@ -34,8 +34,7 @@ export function RateSheet({ foreignCurrency, onClose }: RateSheetProps): ReactNo
     validators: { onDynamic: formSchema },
     onSubmit: ({ value }) => save.mutate({ currency, ratePerBase: rateSchema.parse(value.rate) }),
   });
-  const rateField = useField({ form, name: "rate" });
-  const typedText = rateField.state.value;
+  const typedText = useStore(form.store, (state) => state.values.rate);
 
   return (
     <EditSheet
@@ -46,17 +45,21 @@ export function RateSheet({ foreignCurrency, onClose }: RateSheetProps): ReactNo
       onOpen={() => inputRef.current?.focus()}
       onClose={onClose}
     >
-      <TextField
-        ref={inputRef}
-        label={t("settings.rates.equation", { from: baseCurrency, rate: "…", to: currency })}
-        value={typedText}
-        onChangeText={rateField.handleChange}
-        errorMessage={translateFieldError(t, rateField.state.meta.errors)}
-        right={<TextInput.Affix text={currency} />}
-        inputMode="decimal"
-        selectTextOnFocus
-        onSubmitEditing={() => form.handleSubmit()}
-      />
+      <form.Field name="rate">
+        {(field) => (
+          <TextField
+            ref={inputRef}
+            label={t("settings.rates.equation", { from: baseCurrency, rate: "…", to: currency })}
+            value={field.state.value}
+            onChangeText={field.handleChange}
+            errorMessage={translateFieldError(t, field.state.meta.errors)}
+            right={<TextInput.Affix text={currency} />}
+            inputMode="decimal"
+            selectTextOnFocus
+            onSubmitEditing={() => form.handleSubmit()}
+          />
+        )}
+      </form.Field>
       <RateExample
         foreignCurrency={foreignCurrency}
         ratePerBase={rateSchema.safeParse(typedText).data}
