@@ -13,8 +13,6 @@ import { removeChanceRuns } from "./remove-chance-runs";
 import { isEstablished, listUnlinkedCharges, meetsBaseRule, type Run } from "./runs";
 import { compareCharges, type TimedCharge, toTimedCharge } from "./schedule";
 
-export type { Charge };
-
 export type DetectedSeries = {
   cadence: Cadence;
   /** By date. */

@@ -46,6 +46,16 @@ describe("the Recurring tab", () => {
   });
 });
 
+it("announces a new series on Overview until the user has opened Recurring", async () => {
+  await renderWithRows(STREAMFLIX, "/");
+  await pressControl(/1 new recurring payment/);
+  await screen.findByRole("button", { name: "Confirm Streamflix" });
+
+  await pressControl("Overview", "tab");
+
+  await waitFor(() => expect(screen.queryByText("1 new recurring payment")).toBeNull());
+});
+
 describe("one series", () => {
   it("shows the yearly effect of a price rise", async () => {
     await renderWithRows([...STREAMFLIX.slice(0, 3), ["2026-12-14", "STREAMFLIX", -1299]]);
