@@ -1,43 +1,6 @@
-import { listCategories } from "@/lib/db/categories";
-import { listCategoryRules } from "@/lib/db/category-rules";
 import { countSimilarTransactions } from "@/lib/db/transaction-categories";
-import {
-  getUncategorisedSummary,
-  listUncategorisedMerchants,
-} from "@/lib/db/uncategorised-spending";
-import { categorizeMerchant } from "@/lib/use-cases/categorize-merchant";
-import { categorizeTransaction } from "@/lib/use-cases/categorize-transaction";
-import { setTransactionExcluded } from "@/lib/use-cases/set-transaction-excluded";
 import { undoCategoryChange } from "@/lib/use-cases/undo-category-change";
-import { createTestDatabase } from "../support/test-database";
-
-/** Imports one row per description on consecutive days, so that a row's index identifies it. */
-async function createLearningDatabase(descriptions: string[], amounts: number[] = []) {
-  const database = await createTestDatabase();
-  const { context, read, getCategoryId, listTransactions } = database;
-  await database.importRows(
-    descriptions.map((text, index) => [`2026-12-${index + 13}`, text, amounts[index] ?? -1000]),
-  );
-  const rows = await listTransactions();
-  return {
-    ...database,
-    rows,
-    listRules: () => read(listCategoryRules),
-    categorizeRow: async (index, key, appliesToSimilar = false) =>
-      categorizeTransaction(context, {
-        id: rows[index].id,
-        categoryId: await getCategoryId(key),
-        appliesToSimilar,
-      }),
-    createRule: async (normalizedMerchant, key) =>
-      categorizeMerchant(context, { normalizedMerchant, categoryId: await getCategoryId(key) }),
-    async listAssignments() {
-      const keysById = new Map((await read(listCategories)).map(({ id, key }) => [id, key]));
-      const storedRows = await listTransactions();
-      return storedRows.map((row) => `${keysById.get(row.categoryId)}:${row.categorySource}`);
-    },
-  };
-}
+import { createLearningDatabase } from "../support/learning-database";
 
 describe("a manual choice", () => {
   it("changes that transaction alone", async () => {
@@ -195,58 +158,5 @@ describe("undoing a category change", () => {
     await undoCategoryChange(database.context, change);
 
     expect(await database.listAssignments()).toEqual(["uncategorised:default", "travel:manual"]);
-  });
-});
-
-describe("uncategorised spending", () => {
-  const DESCRIPTIONS = ["Zelkova", "Zelkova", "Olmar", "Vrint", "Linden Pharmacy"];
-  const AMOUNTS = [-1500, -1500, -2000, 9000, -5000];
-  const listMerchants = (session) => listUncategorisedMerchants(session, 10);
-
-  it("lists money out by merchant, largest total first", async () => {
-    const { read } = await createLearningDatabase(DESCRIPTIONS, AMOUNTS);
-
-    expect(await read(listMerchants)).toMatchObject([
-      { merchantName: "Zelkova", spendingMinor: 3000, transactionCount: 2, lastDate: "2026-12-14" },
-      { merchantName: "Olmar", spendingMinor: 2000, transactionCount: 1, lastDate: "2026-12-15" },
-    ]);
-  });
-
-  it("leaves out an excluded transaction", async () => {
-    const { context, rows, read } = await createLearningDatabase(DESCRIPTIONS, AMOUNTS);
-
-    await setTransactionExcluded(context, { id: rows[2].id, excluded: true });
-
-    expect(await read(listMerchants)).toMatchObject([{ merchantName: "Zelkova" }]);
-  });
-
-  it("leaves out a transaction that the user chose to keep uncategorised", async () => {
-    const { categorizeRow, read } = await createLearningDatabase(DESCRIPTIONS, AMOUNTS);
-
-    await categorizeRow(2, "uncategorised");
-
-    expect(await read(listMerchants)).toMatchObject([{ merchantName: "Zelkova" }]);
-  });
-
-  it("measures progress as the share of spending that has a category", async () => {
-    const { createRule, read } = await createLearningDatabase(DESCRIPTIONS, AMOUNTS);
-
-    await createRule("zelkova", "health");
-
-    expect(await read(getUncategorisedSummary)).toEqual({
-      merchantCount: 1,
-      sortableMinor: 2000,
-      categorisedShare: 0.8,
-    });
-  });
-
-  it("has nothing to sort in an empty database", async () => {
-    const { read } = await createTestDatabase();
-
-    expect(await read(getUncategorisedSummary)).toEqual({
-      merchantCount: 0,
-      sortableMinor: 0,
-      categorisedShare: 1,
-    });
   });
 });

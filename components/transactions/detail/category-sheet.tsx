@@ -1,6 +1,8 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
+import { ScrollView } from "react-native-gesture-handler";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { CategoryGrid } from "@/components/categories/category-grid";
 import { Button } from "@/components/ui/button";
 import { Sheet } from "@/components/ui/sheet";
@@ -8,6 +10,15 @@ import { SwitchRow } from "@/components/ui/switch-row";
 import { useCategorizeWithUndo, useSimilarTransactions } from "@/hooks/use-categorize-transaction";
 import { sumBy } from "@/lib/collections";
 import type { Transaction } from "@/lib/db/schema/transactions";
+
+/** The sheet's top gap, title, switch and button. */
+const CONTROLS_HEIGHT = 290;
+
+/** The grid scrolls within this height, so that Save stays in view on a small phone. */
+function useMaxGridHeight(): number {
+  const { top, bottom } = useSafeAreaInsets();
+  return useWindowDimensions().height - top - bottom - CONTROLS_HEIGHT;
+}
 
 /** Says what "Apply to similar" changes. Undefined until the transactions are counted. */
 function useSimilarHint(transaction: Transaction, categoryId: string): string | undefined {
@@ -28,11 +39,14 @@ export function CategorySheet({ transaction, onClose }: CategorySheetProps): Rea
   const { t } = useTranslation();
   const [categoryId, setCategoryId] = useState(transaction.categoryId);
   const [appliesToSimilar, setAppliesToSimilar] = useState(true);
+  const maxGridHeight = useMaxGridHeight();
   const similarHint = useSimilarHint(transaction, categoryId);
   const { mutate: categorize, isPending } = useCategorizeWithUndo(transaction.merchantName);
   return (
     <Sheet title={t("common.category")} onClose={onClose}>
-      <CategoryGrid selectedCategoryId={categoryId} onSelect={setCategoryId} />
+      <ScrollView nestedScrollEnabled style={{ maxHeight: maxGridHeight }}>
+        <CategoryGrid selectedCategoryId={categoryId} onSelect={setCategoryId} />
+      </ScrollView>
       <View className="-mx-4 -my-2">
         <SwitchRow
           title={t("transactions.similar.title")}
