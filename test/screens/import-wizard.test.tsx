@@ -199,6 +199,23 @@ describe("the Review step", () => {
     ]);
   });
 
+  it("skips a likely duplicate of a screenshot row until it is switched on", async () => {
+    const { connection, importRows } = await createTestDatabase();
+    await importRows([["2026-12-13", "Espresso Bar", -380]]);
+    await connection.execute("update import_batches set source = 'screenshot'", []);
+    renderWithFile(connection, COFFEE_FILE);
+    await chooseFile();
+    await pressControl(/^Checking/, "radio");
+    await submitAccount();
+    await pressControl("Looks right");
+    await screen.findByRole("button", { name: "Import 2 transactions" });
+
+    await pressControl("1 Likely duplicate", "tab");
+    await pressControl("14 Dec · like Espresso Bar on 13 Dec", "switch");
+
+    expect(screen.getByRole("button", { name: "Import 3 transactions" })).toBeOnTheScreen();
+  });
+
   it("stays on Review with a message when the write fails", async () => {
     const { connection, read } = await createInterceptedDatabase(() =>
       Promise.reject(new Error("disk full")),

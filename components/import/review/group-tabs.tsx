@@ -12,6 +12,9 @@ const MAIN_GROUPS: ReviewGroup[] = ["new", "duplicates", "errors"];
 /** Shown only when they have rows. */
 const OPTIONAL_GROUPS: ReviewGroup[] = ["likelyDuplicates", "skipped"];
 
+/** From this count on, the figures are smaller so that three tiles fit a narrow phone. */
+const LONG_COUNT = 1000;
+
 const COUNT_TONES: Record<ReviewGroup, Tone> = {
   new: "accent",
   duplicates: "foreground",
@@ -23,14 +26,17 @@ const COUNT_TONES: Record<ReviewGroup, Tone> = {
 type GroupTabProps = {
   group: ReviewGroup;
   count: number;
+  isDense: boolean;
   isSelected: boolean;
   onSelect: () => void;
 };
 
-function GroupTab({ group, count, isSelected, onSelect }: GroupTabProps): ReactNode {
+function GroupTab(props: GroupTabProps): ReactNode {
+  const { group, count, isDense, isSelected, onSelect } = props;
   const { t } = useTranslation();
   const countText = useFormatters().formatNumber(count);
   const isCompact = useHasLargeText() || OPTIONAL_GROUPS.includes(group);
+  const tileVariant = isDense ? "section" : "title";
   const label = t(`import.review.groups.${group}`, { count });
   return (
     <Pressable
@@ -50,7 +56,7 @@ function GroupTab({ group, count, isSelected, onSelect }: GroupTabProps): ReactN
       )}
     >
       <Text
-        variant={isCompact ? "amount" : "title"}
+        variant={isCompact ? "amount" : tileVariant}
         tone={count > 0 ? COUNT_TONES[group] : "mutedForeground"}
       >
         {countText}
@@ -71,6 +77,7 @@ type GroupTabsProps = {
 /** The counts of Review. Each one opens its rows. */
 export function GroupTabs({ itemsByGroup, selectedGroup, onSelect }: GroupTabsProps): ReactNode {
   const optionalGroups = OPTIONAL_GROUPS.filter((group) => itemsByGroup[group].length > 0);
+  const hasLongCount = MAIN_GROUPS.some((group) => itemsByGroup[group].length >= LONG_COUNT);
   return (
     <View role="tablist" className="flex-row flex-wrap gap-2">
       {[...MAIN_GROUPS, ...optionalGroups].map((group) => (
@@ -78,6 +85,7 @@ export function GroupTabs({ itemsByGroup, selectedGroup, onSelect }: GroupTabsPr
           key={group}
           group={group}
           count={itemsByGroup[group].length}
+          isDense={hasLongCount}
           isSelected={group === selectedGroup}
           onSelect={() => onSelect(group)}
         />
