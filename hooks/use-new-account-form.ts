@@ -1,7 +1,7 @@
 import { revalidateLogic, useField, useForm } from "@tanstack/react-form";
 import { useTranslation } from "react-i18next";
 import { useDispatch } from "react-redux";
-import { translateFieldError } from "@/components/settings/field-error";
+import { translateFieldError } from "@/components/ui/field-error";
 import type { Account } from "@/lib/db/schema/accounts";
 import { createNewAccountSchema, type NewAccountValues } from "@/lib/validation/account-schema";
 import { newAccountChanged } from "@/store/import-wizard-slice";

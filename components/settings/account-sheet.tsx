@@ -2,14 +2,14 @@ import { revalidateLogic, useForm, useStore } from "@tanstack/react-form";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
+import { EditSheet } from "@/components/ui/edit-sheet";
+import { translateFieldError } from "@/components/ui/field-error";
 import { TextField } from "@/components/ui/text-field";
 import { useDeleteAccount, useRenameAccount } from "@/hooks/use-accounts";
 import { useFormatters } from "@/hooks/use-formatters";
 import type { AccountSummary } from "@/lib/db/accounts";
 import { showToast } from "@/lib/toast";
 import { createUniqueAccountNameSchema } from "@/lib/validation/account-schema";
-import { EditSheet } from "./edit-sheet";
-import { translateFieldError } from "./field-error";
 
 type AccountSheetProps = {
   account: AccountSummary;

@@ -3,6 +3,8 @@ import { type ReactNode, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { type TextInput, View } from "react-native";
 import { CategoryTile } from "@/components/categories/category-tile";
+import { EditSheet } from "@/components/ui/edit-sheet";
+import { translateFieldError } from "@/components/ui/field-error";
 import { TextField } from "@/components/ui/text-field";
 import { useSaveCategory } from "@/hooks/use-categories";
 import type { CategorySummary } from "@/lib/db/categories";
@@ -10,8 +12,6 @@ import { showToast } from "@/lib/toast";
 import { createCategorySchema } from "@/lib/validation/category-schema";
 import { ColorPicker, IconPicker } from "./appearance-pickers";
 import { suggestCategoryColor } from "./category-colors";
-import { EditSheet } from "./edit-sheet";
-import { translateFieldError } from "./field-error";
 import { useCategoryDeletion } from "./use-category-deletion";
 
 const DEFAULT_ICON = "tag";

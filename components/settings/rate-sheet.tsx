@@ -5,6 +5,8 @@ import { useTranslation } from "react-i18next";
 import type { TextInput as NativeTextInput } from "react-native";
 import { TextInput } from "react-native-paper";
 import { z } from "zod";
+import { EditSheet } from "@/components/ui/edit-sheet";
+import { translateFieldError } from "@/components/ui/field-error";
 import { TextField } from "@/components/ui/text-field";
 import { useBaseCurrency } from "@/hooks/use-base-currency";
 import { useSetExchangeRate } from "@/hooks/use-exchange-rates";
@@ -12,8 +14,6 @@ import type { ForeignCurrency } from "@/lib/db/exchange-rates";
 import { findCurrency } from "@/lib/money/currencies";
 import { formatRateInput } from "@/lib/money/exchange-rate";
 import { rateSchema } from "@/lib/validation/rate-schema";
-import { EditSheet } from "./edit-sheet";
-import { translateFieldError } from "./field-error";
 import { RateExample } from "./rate-example";
 
 const formSchema = z.object({ rate: rateSchema });

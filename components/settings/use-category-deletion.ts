@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
+import type { Deletion } from "@/components/ui/edit-sheet";
 import { useCategories, useDeleteCategory } from "@/hooks/use-categories";
 import type { CategorySummary } from "@/lib/db/categories";
 import { showToast } from "@/lib/toast";
-import type { Deletion } from "./edit-sheet";
 
 /** Undefined for a category that is not stored yet, and for Uncategorised. */
 export function useCategoryDeletion(

@@ -3,7 +3,7 @@ import { type ReactNode, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import type { TextInput } from "react-native";
 import { z } from "zod";
-import { EditSheet } from "@/components/settings/edit-sheet";
+import { EditSheet } from "@/components/ui/edit-sheet";
 import { TextField } from "@/components/ui/text-field";
 import { useSaveNote } from "@/hooks/use-transaction";
 import type { Transaction } from "@/lib/db/schema/transactions";

@@ -2,10 +2,10 @@ import CircleAlert from "lucide-react-native/icons/circle-alert";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Banner } from "@/components/ui/banner";
-import { Button } from "@/components/ui/button";
-import { ConfirmDialog } from "@/components/ui/confirm-dialog";
-import { Sheet } from "@/components/ui/sheet";
+import { Banner } from "./banner";
+import { Button } from "./button";
+import { ConfirmDialog } from "./confirm-dialog";
+import { Sheet } from "./sheet";
 
 export type Deletion = {
   title: string;
@@ -41,10 +41,10 @@ export function EditSheet(props: EditSheetProps): ReactNode {
   if (confirmation === "discard") {
     return (
       <ConfirmDialog
-        title={t("settings.discard.title")}
-        message={t("settings.discard.message")}
-        confirmLabel={t("settings.discard.confirm")}
-        cancelLabel={t("settings.discard.cancel")}
+        title={t("common.discard.title")}
+        message={t("common.discard.message")}
+        confirmLabel={t("common.discard.confirm")}
+        cancelLabel={t("common.discard.cancel")}
         onConfirm={onClose}
         onCancel={resumeEditing}
       />
