@@ -1,6 +1,6 @@
 import { test as baseTest, expect } from "@playwright/test";
 
-/** Playwright's `test`, which also fails on a request to another origin or on an error in the page. */
+/** Playwright's `test`, which also fails on a request to another origin or on any error or warning. */
 export const test = baseTest.extend({
   page: async ({ page, context, baseURL }, runTest) => {
     const violations: string[] = [];
@@ -16,7 +16,9 @@ export const test = baseTest.extend({
     });
     page.on("pageerror", (error) => violations.push(`Page error: ${error.message}`));
     page.on("console", (message) => {
-      if (message.type() === "error") violations.push(`Console error: ${message.text()}`);
+      const type = message.type();
+      if (type === "error" || type === "warning")
+        violations.push(`Console ${type}: ${message.text()}`);
     });
 
     await runTest(page);
