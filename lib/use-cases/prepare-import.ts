@@ -12,6 +12,7 @@ import {
 import type { PreparedImport, PreparedRow } from "@/lib/import/prepared-import";
 import type { ParsedRow } from "@/lib/statement/parsed-row";
 import { forEachChunk, type Task } from "@/lib/tasks/task";
+import { replaceMalformedCharacters } from "@/lib/text/replace-malformed-characters";
 import type { UseCaseContext } from "./use-case-context";
 
 type PrepareImportInput = {
@@ -42,7 +43,8 @@ async function createRowPreparer(
   const getFingerprint = createFingerprinter(reservedFingerprints);
 
   // Fields are listed because object spread is slow on Hermes, and this runs once per row.
-  return ({ lineNumber, date, description, amountMinor, currency }) => {
+  return ({ lineNumber, date, description: sourceText, amountMinor, currency }) => {
+    const description = replaceMalformedCharacters(sourceText);
     const merchant = getMerchant(description);
     const { normalizedMerchant, merchantName } = merchant;
     const { categoryId, categorySource, ruleId } = categorize(merchant, amountMinor);
