@@ -21,6 +21,10 @@ describe("createRuleMatcher", () => {
     expect(matchPattern(["uber eats", "uber"], "uber eats")).toBe("uber eats");
   });
 
+  it("prefers the leftmost of two equally long patterns", () => {
+    expect(matchPattern(["corner", "coffee"], "old coffee corner")).toBe("coffee");
+  });
+
   it("prefers the longer of two patterns with equally many tokens", () => {
     expect(matchPattern(["old", "coffee"], "old coffee corner")).toBe("coffee");
   });

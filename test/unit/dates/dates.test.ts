@@ -1,5 +1,11 @@
 import { createDateFormatter } from "@/lib/dates/format-date";
-import { addDaysToDate, addMonthsToDate, countDaysBetween, toIsoDate } from "@/lib/dates/iso-date";
+import {
+  addDaysToDate,
+  addMonthsToDate,
+  countDaysBetween,
+  padDateRange,
+  toIsoDate,
+} from "@/lib/dates/iso-date";
 import { getDateInMonth, getMonthRange, listMonths } from "@/lib/dates/iso-month";
 
 describe("ISO dates", () => {
@@ -13,6 +19,13 @@ describe("ISO dates", () => {
 
   it("counts whole days across a daylight-saving change", () => {
     expect(countDaysBetween("2026-03-07", "2026-03-30")).toBe(23);
+  });
+
+  it("pads a range equally at both ends", () => {
+    expect(padDateRange({ startDate: "2026-03-01", endDate: "2026-03-31" }, 3)).toEqual({
+      startDate: "2026-02-26",
+      endDate: "2026-04-03",
+    });
   });
 
   it("clamps to the end of a shorter month", () => {

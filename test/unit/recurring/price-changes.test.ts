@@ -1,4 +1,9 @@
-import { getCurrentAmount, hasFixedPrice, listPriceChanges } from "@/lib/recurring/price-changes";
+import {
+  findRecentPriceChange,
+  getCurrentAmount,
+  hasFixedPrice,
+  listPriceChanges,
+} from "@/lib/recurring/price-changes";
 import { createMonthlyCharges, repeatAmount } from "./charge-builders";
 
 const createCharges = (amounts: number[]) => createMonthlyCharges("2026-01-05", amounts);
@@ -49,4 +54,12 @@ it.each([
   ["yearly", [10_000, 10_600, 11_200], 11_200],
 ] as const)("the current amount of %s charges %j is %i", (cadence, amounts, expected) => {
   expect(getCurrentAmount(createCharges([...amounts]), cadence)).toBe(expected);
+});
+
+it.each([
+  [6, "2026-04-05"],
+  [7, undefined],
+])("the recent price change %i months after a rise is dated %s", (monthCount, expectedDate) => {
+  const charges = createCharges([999, 999, 999, 1299, ...repeatAmount(1299, monthCount)]);
+  expect(findRecentPriceChange(charges)?.date).toBe(expectedDate);
 });

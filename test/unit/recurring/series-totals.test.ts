@@ -23,6 +23,16 @@ describe("getSeriesTotals", () => {
     });
   });
 
+  it("rounds a monthly share to the nearest minor unit", () => {
+    const subscription = { ...SUBSCRIPTION, cadence: "yearly", baseAmountMinor: 9500 } as const;
+    const bill = { ...subscription, isSubscription: false };
+
+    expect(getSeriesTotals([subscription, bill], TODAY)).toMatchObject({
+      subscriptionsPerMonth: 792,
+      billsPerMonth: 792,
+    });
+  });
+
   it("keeps bills apart from subscriptions, except in the next 30 days", () => {
     const rent = { ...SUBSCRIPTION, isSubscription: false, baseAmountMinor: 115_000 };
 
