@@ -38,8 +38,12 @@ export const i18n = createInstance({
   fallbackLng: "en",
   resources: { en: { translation } },
   initAsync: false,
-  // React Native renders text, not HTML.
-  interpolation: { escapeValue: false },
+  interpolation: {
+    // React Native renders text, not HTML.
+    escapeValue: false,
+    // Values are the user's text, so `{{name}}` or `$t(key)` inside one is not expanded.
+    skipOnVariables: true,
+  },
 });
 
 void i18n.init();
