@@ -1,12 +1,17 @@
 import { useEffect, useState } from "react";
-import { useDispatch } from "react-redux";
+import { shallowEqual, useDispatch } from "react-redux";
 import type { Account } from "@/lib/db/schema/accounts";
-import { correctMapping, type MappingPatch } from "@/lib/import/correct-mapping";
-import { type MappedTable, mapStatement } from "@/lib/import/open-statement";
+import {
+  correctMapping,
+  type MappingPatch,
+  needsFormatDetection,
+} from "@/lib/import/correct-mapping";
+import { detectColumnFormats } from "@/lib/import/detect-column-formats";
+import { type MappedTable, type MappingOptions, mapStatement } from "@/lib/import/open-statement";
 import { parseRows } from "@/lib/statement/parse-rows";
 import type { ParsedStatement } from "@/lib/statement/parsed-statement";
 import { createTask } from "@/lib/tasks/task";
-import { stepOpened } from "@/store/import-wizard-slice";
+import { mappingCorrected, stepOpened } from "@/store/import-wizard-slice";
 import { findProfile, type OpenedFile } from "./use-import-file";
 import { useImportTask } from "./use-import-task";
 
@@ -27,36 +32,73 @@ type ImportMapping = {
 
 type Corrections = { encoding?: string; headerRowIndex?: number | null };
 
+/** Everything about `account` that detection depends on. */
+function getAccountOptions(file: OpenedFile, account: Account): MappingOptions {
+  const profile = findProfile(file, account);
+  return {
+    accountCurrency: account.currency,
+    savedMapping: profile?.mapping,
+    isFromOtherAccount: profile && profile.accountId !== account.id,
+  };
+}
+
+/** Compares options and not ids, because a new account gets another id on every Continue. */
+function isMappedFor(mapped: MappedFile, file: OpenedFile, account: Account): boolean {
+  const previousOptions = getAccountOptions(mapped.file, mapped.account);
+  return mapped.file === file && shallowEqual(previousOptions, getAccountOptions(file, account));
+}
+
 /** The Mapping step of a file import: detects the mapping and applies the user's corrections. */
 export function useImportMapping(): ImportMapping {
   const [mapped, setMapped] = useState<MappedFile | null>(null);
   const { runTask, setErrorKey } = useImportTask();
   const dispatch = useDispatch();
 
-  function openMapping(file: OpenedFile, account: Account, corrections: Corrections = {}): void {
+  function showMapping(mappedFile: MappedFile): void {
+    setMapped(mappedFile);
+    dispatch(stepOpened("mapping"));
+  }
+
+  function runDetection(file: OpenedFile, account: Account, corrections: Corrections = {}): void {
     void runTask("reading", async (task) => {
       // A saved mapping has its own header row, so it cannot serve a corrected one.
-      const profile = "headerRowIndex" in corrections ? undefined : findProfile(file, account);
-      const options = {
-        accountCurrency: account.currency,
-        savedMapping: profile?.mapping,
-        isFromOtherAccount: profile && profile.accountId !== account.id,
-      };
-      const result = await mapStatement(file, { ...options, ...corrections }, task);
-      if (!result.ok) return setErrorKey(`statement.readErrors.${result.errorCode}`);
-      setMapped({ ...result.value, file, account });
-      dispatch(stepOpened("mapping"));
+      const accountOptions =
+        "headerRowIndex" in corrections
+          ? { accountCurrency: account.currency }
+          : getAccountOptions(file, account);
+      const result = await mapStatement(file, { ...accountOptions, ...corrections }, task);
+      if (result.ok) showMapping({ ...result.value, file, account });
+      else setErrorKey(`statement.readErrors.${result.errorCode}`);
     });
+  }
+
+  function openMapping(file: OpenedFile, account: Account): void {
+    if (mapped && isMappedFor(mapped, file, account)) showMapping({ ...mapped, account });
+    else runDetection(file, account);
   }
 
   function detectAgain(corrections: Corrections): void {
     if (!mapped) return;
+    dispatch(mappingCorrected());
     const encoding = mapped.table.encoding ?? undefined;
-    openMapping(mapped.file, mapped.account, { encoding, ...corrections });
+    runDetection(mapped.file, mapped.account, { encoding, ...corrections });
+  }
+
+  function applyPatch(patch: MappingPatch): void {
+    if (!mapped) return;
+    dispatch(mappingCorrected());
+    if (needsFormatDetection(mapped.mapping, patch)) {
+      void runTask("reading", async (task) => {
+        const corrected = await detectColumnFormats(mapped, patch, mapped.account.currency, task);
+        setMapped({ ...mapped, ...corrected });
+      });
+    } else {
+      setMapped({ ...mapped, ...correctMapping(mapped, patch) });
+    }
   }
 
   const actions: MappingActions = {
-    applyPatch: (patch) => setMapped((current) => current && correctMapping(current, patch)),
+    applyPatch,
     changeHeaderRow: (headerRowIndex) => detectAgain({ headerRowIndex }),
     changeEncoding: (encoding) => detectAgain({ encoding }),
   };

@@ -4,7 +4,7 @@ import { createTask, type Task, TaskCancelledError } from "@/lib/tasks/task";
 import { useRequiredContext } from "./use-required-context";
 
 /** Each activity but `picking`, which the system's picker covers, has a label in import.json. */
-type ImportActivity = "picking" | "reading" | "checking" | "saving";
+type ImportActivity = "picking" | "reading" | "recognising" | "checking" | "saving";
 
 /** The i18n key of a message that the wizard shows inline. */
 type ImportErrorKey =
@@ -14,6 +14,7 @@ type ImportErrorKey =
 const FAILURE_KEYS: Record<ImportActivity, ImportErrorKey> = {
   picking: "import.errors.unreadable",
   reading: "import.errors.unreadable",
+  recognising: "import.errors.unreadable",
   checking: "import.errors.checkFailed",
   saving: "import.errors.saveFailed",
 };

@@ -1,6 +1,8 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import type { CategoryChoice } from "@/lib/import/review-choices";
+import type { ScreenshotChoices } from "@/lib/screenshot/draft-row";
 import type { NewAccountValues } from "@/lib/validation/account-schema";
+import type { RowValues } from "@/lib/validation/screenshot-row-schema";
 
 export type WizardStep = "source" | "account" | "mapping" | "review";
 
@@ -11,13 +13,14 @@ export const WIZARD_STEPS: Record<WizardSource, WizardStep[]> = {
   screenshot: ["source", "account", "review"],
 };
 
-type ImportWizardState = {
+type ImportWizardState = ScreenshotChoices & {
   source: WizardSource;
   step: WizardStep;
   /** Null selects "New account". */
   accountId: string | null;
   /** Kept here so that it survives stepping back. */
   newAccount: NewAccountValues;
+  isMappingCorrected: boolean;
   categoryChoices: CategoryChoice[];
   /** The likely duplicates that the user chose to import. */
   includedLineNumbers: number[];
@@ -30,9 +33,28 @@ const initialState: ImportWizardState = {
   step: "source",
   accountId: null,
   newAccount: { name: "", currency: "" },
+  isMappingCorrected: false,
   categoryChoices: [],
   includedLineNumbers: [],
+  editedValues: {},
+  confirmedLineNumbers: [],
 };
+
+function toggleLineNumber(lineNumbers: number[], lineNumber: number): number[] {
+  return lineNumbers.includes(lineNumber)
+    ? lineNumbers.filter((other) => other !== lineNumber)
+    : [...lineNumbers, lineNumber];
+}
+
+/** Whether the user has made choices that belong to the picked file or screenshot. */
+export function hasSourceChoices(state: ImportWizardState): boolean {
+  return (
+    state.isMappingCorrected ||
+    state.categoryChoices.length > 0 ||
+    state.confirmedLineNumbers.length > 0 ||
+    Object.keys(state.editedValues).length > 0
+  );
+}
 
 /** The user's position and choices in the wizard. Files and rows stay in the wizard's hooks. */
 export const importWizardSlice = createSlice({
@@ -45,7 +67,11 @@ export const importWizardSlice = createSlice({
       const newAccount = { name: state.newAccount.name, currency };
       return { ...initialState, step: "account", source, accountId, newAccount };
     },
+    /** Returns to Source, which drops the picked file or screenshot and its choices. */
+    sourceClosed: (state): ImportWizardState => ({ ...initialState, newAccount: state.newAccount }),
     accountChosen(state, action: PayloadAction<string | null>) {
+      // Another account has other likely duplicates, which the user has not seen.
+      if (state.accountId !== action.payload) state.confirmedLineNumbers = [];
       state.accountId = action.payload;
     },
     newAccountChanged(state, action: PayloadAction<NewAccountValues>) {
@@ -55,13 +81,20 @@ export const importWizardSlice = createSlice({
       state.step = action.payload;
       state.includedLineNumbers = [];
     },
+    mappingCorrected(state) {
+      state.isMappingCorrected = true;
+    },
     categoryChosen(state, action: PayloadAction<CategoryChoice>) {
       state.categoryChoices.push(action.payload);
     },
     likelyDuplicateToggled(state, { payload: lineNumber }: PayloadAction<number>) {
-      const index = state.includedLineNumbers.indexOf(lineNumber);
-      if (index < 0) state.includedLineNumbers.push(lineNumber);
-      else state.includedLineNumbers.splice(index, 1);
+      state.includedLineNumbers = toggleLineNumber(state.includedLineNumbers, lineNumber);
+    },
+    rowEdited(state, { payload }: PayloadAction<{ lineNumber: number; values: RowValues }>) {
+      state.editedValues[payload.lineNumber] = payload.values;
+    },
+    rowConfirmationToggled(state, { payload: lineNumber }: PayloadAction<number>) {
+      state.confirmedLineNumbers = toggleLineNumber(state.confirmedLineNumbers, lineNumber);
     },
     wizardClosed: () => initialState,
   },
@@ -69,10 +102,14 @@ export const importWizardSlice = createSlice({
 
 export const {
   sourceOpened,
+  sourceClosed,
   accountChosen,
   newAccountChanged,
   stepOpened,
+  mappingCorrected,
   categoryChosen,
   likelyDuplicateToggled,
+  rowEdited,
+  rowConfirmationToggled,
   wizardClosed,
 } = importWizardSlice.actions;

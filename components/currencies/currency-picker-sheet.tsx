@@ -13,13 +13,13 @@ type CurrencyPickerSheetProps = {
   onClose: () => void;
 };
 
-/** A searchable sheet of every active currency. Choosing closes it. */
-export function CurrencyPickerSheet(props: CurrencyPickerSheetProps): ReactNode {
+/** Holds the search text inside the sheet, because props cross its portal one render late. */
+function SearchableCurrencyList(props: CurrencyPickerSheetProps): ReactNode {
   const { title, selectedCurrency, onSelect, onClose } = props;
   const { t } = useTranslation();
   const { searchText, setSearchText, currencies } = useCurrencySearch(selectedCurrency);
   return (
-    <Sheet title={title} onClose={onClose} isFullHeight>
+    <>
       <SearchField
         placeholder={t("onboarding.currency.search")}
         value={searchText}
@@ -39,6 +39,15 @@ export function CurrencyPickerSheet(props: CurrencyPickerSheetProps): ReactNode 
         ))}
       </View>
       {currencies.length === 0 && <NoCurrencyResults />}
+    </>
+  );
+}
+
+/** A searchable sheet of every active currency. Choosing closes it. */
+export function CurrencyPickerSheet(props: CurrencyPickerSheetProps): ReactNode {
+  return (
+    <Sheet title={props.title} onClose={props.onClose} isFullHeight>
+      <SearchableCurrencyList {...props} />
     </Sheet>
   );
 }

@@ -1,8 +1,11 @@
 import { type ReactNode, useEffect } from "react";
 import { useDispatch } from "react-redux";
+import { FailureScreen } from "@/components/screenshot/failure-screen";
+import { ScreenshotReviewStep } from "@/components/screenshot/screenshot-review-step";
 import { useImportFile } from "@/hooks/use-import-file";
 import { useImportMapping } from "@/hooks/use-import-mapping";
 import { useImportReview } from "@/hooks/use-import-review";
+import { useImportScreenshot } from "@/hooks/use-import-screenshot";
 import { ImportTaskContext, useImportTaskState } from "@/hooks/use-import-task";
 import { wizardClosed } from "@/store/import-wizard-slice";
 import { useAppSelector } from "@/store/store";
@@ -17,6 +20,8 @@ function CurrentStep(): ReactNode {
   const { file, chooseFile } = useImportFile();
   const { mapped, openMapping, actions } = useImportMapping();
   const { reviewed, openReview } = useImportReview();
+  const screenshotImport = useImportScreenshot();
+  const { screenshot, failure, chooseScreenshot, clearFailure } = screenshotImport;
 
   if (source === "file") {
     if (step === "account" && file) {
@@ -38,7 +43,33 @@ function CurrentStep(): ReactNode {
     }
     if (step === "review" && reviewed) return <ReviewStep reviewed={reviewed} />;
   }
-  return <SourceStep onPickFile={chooseFile} />;
+  if (source === "screenshot") {
+    if (step === "account" && screenshot) {
+      return (
+        <AccountStep
+          sourceName={screenshot.image.name}
+          onContinue={(account) => screenshotImport.openReview(screenshot, account)}
+        />
+      );
+    }
+    if (step === "review" && screenshotImport.reviewed) {
+      return <ScreenshotReviewStep reviewed={screenshotImport.reviewed} />;
+    }
+  }
+  if (failure) {
+    return (
+      <FailureScreen
+        failure={failure}
+        onPickFile={() => {
+          clearFailure();
+          void chooseFile();
+        }}
+        onPickScreenshot={chooseScreenshot}
+        onBack={clearFailure}
+      />
+    );
+  }
+  return <SourceStep onPickFile={chooseFile} onPickScreenshot={chooseScreenshot} />;
 }
 
 export function ImportWizard(): ReactNode {

@@ -14,7 +14,7 @@ import { WizardScreen } from "./wizard-screen";
 
 const GUIDE_STEPS = ["open", "find", "choose"] as const;
 
-type SourceCardProps = { icon: LucideIcon; title: string; subtitle: string; onPress?: () => void };
+type SourceCardProps = { icon: LucideIcon; title: string; subtitle: string; onPress: () => void };
 
 function SourceCard({ icon, ...rowProps }: SourceCardProps): ReactNode {
   return (
@@ -40,7 +40,7 @@ function GuideNumber({ number }: { number: number }): ReactNode {
   );
 }
 
-type SourceStepProps = { onPickFile: () => void; onPickScreenshot?: () => void };
+type SourceStepProps = { onPickFile: () => void; onPickScreenshot: () => void };
 
 export function SourceStep({ onPickFile, onPickScreenshot }: SourceStepProps): ReactNode {
   const { t } = useTranslation();

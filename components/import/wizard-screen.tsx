@@ -12,7 +12,12 @@ import { Screen, StackHeader } from "@/components/ui/screen";
 import { useBackHandler } from "@/hooks/use-back-handler";
 import { useImportTask } from "@/hooks/use-import-task";
 import { goBack } from "@/lib/navigation";
-import { stepOpened, WIZARD_STEPS } from "@/store/import-wizard-slice";
+import {
+  hasSourceChoices,
+  sourceClosed,
+  stepOpened,
+  WIZARD_STEPS,
+} from "@/store/import-wizard-slice";
 import { useAppSelector } from "@/store/store";
 import { ProgressCard } from "./progress-card";
 import { StepIndicator } from "./step-indicator";
@@ -27,32 +32,51 @@ function WizardError({ message }: { message: string }): ReactNode {
   );
 }
 
+type WizardScreenProps = {
+  footer?: ReactNode;
+  /** Replaces stepping back, for a screen inside a step. */
+  onBack?: () => void;
+  children: ReactNode;
+};
+
 /** The frame of every step: header, step indicator, inline error, progress and going back. */
-export function WizardScreen(props: { footer?: ReactNode; children: ReactNode }): ReactNode {
+export function WizardScreen({ footer, onBack, children }: WizardScreenProps): ReactNode {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { progress, errorKey, cancelTask, setErrorKey } = useImportTask();
-  const { source, step, newAccount, categoryChoices } = useAppSelector(
-    (state) => state.importWizard,
-  );
+  const wizard = useAppSelector((state) => state.importWizard);
+  const { source, step, newAccount } = wizard;
   const [isDiscardOpen, setIsDiscardOpen] = useState(false);
   const steps = WIZARD_STEPS[step === "source" ? "file" : source];
   const previousStep = steps[steps.indexOf(step) - 1];
   const activity = progress?.activity === "picking" ? undefined : progress?.activity;
 
+  const canGoBack = previousStep !== undefined || onBack !== undefined;
+  // Returning to Source drops the choices about the file or image; closing drops the typed name.
+  const wouldLoseInput =
+    previousStep === "source"
+      ? hasSourceChoices(wizard)
+      : !previousStep && newAccount.name.trim() !== "";
+
+  function leaveStep(): void {
+    if (previousStep === "source") dispatch(sourceClosed());
+    else if (previousStep) dispatch(stepOpened(previousStep));
+    else goBack();
+  }
+
   function stepBack(): void {
     setErrorKey(null);
     if (activity) cancelTask();
-    else if (previousStep) dispatch(stepOpened(previousStep));
-    else if (newAccount.name.trim() !== "" || categoryChoices.length > 0) setIsDiscardOpen(true);
-    else goBack();
+    else if (onBack) onBack();
+    else if (wouldLoseInput) setIsDiscardOpen(true);
+    else leaveStep();
   }
   useBackHandler(stepBack);
 
   const backButton = (
     <IconButton
-      icon={previousStep ? ChevronLeft : X}
-      label={t(previousStep ? "common.back" : "common.close")}
+      icon={canGoBack ? ChevronLeft : X}
+      label={t(canGoBack ? "common.back" : "common.close")}
       onPress={stepBack}
     />
   );
@@ -64,8 +88,8 @@ export function WizardScreen(props: { footer?: ReactNode; children: ReactNode })
     </>
   );
   return (
-    <Screen header={header} footer={props.footer}>
-      {props.children}
+    <Screen header={header} footer={footer}>
+      {children}
       {progress && activity && (
         <ProgressCard
           label={t(`import.progress.${activity}`)}
@@ -79,7 +103,7 @@ export function WizardScreen(props: { footer?: ReactNode; children: ReactNode })
           message={t("import.discard.message")}
           confirmLabel={t("import.discard.confirm")}
           cancelLabel={t("import.discard.cancel")}
-          onConfirm={goBack}
+          onConfirm={leaveStep}
           onCancel={() => setIsDiscardOpen(false)}
         />
       )}

@@ -16,18 +16,38 @@ export function createColumnPatch(field: ColumnField, columnIndex: number | null
   return isPairField ? { ...patch, amountColumn: null } : patch;
 }
 
+/** The columns that each kind of question is about. */
+const QUESTION_FIELDS: Record<MappingQuestion["kind"], ColumnField[]> = {
+  date_order: ["dateColumn"],
+  sign: ["amountColumn", "debitColumn", "creditColumn"],
+  columns: [],
+};
+
+export function isFormatColumnChanged(
+  kind: MappingQuestion["kind"],
+  previous: ColumnMapping,
+  next: ColumnMapping,
+): boolean {
+  return QUESTION_FIELDS[kind].some((field) => previous[field] !== next[field]);
+}
+
+/** Whether `patch` chooses another date or money column, whose formats are not known yet. */
+export function needsFormatDetection(mapping: ColumnMapping, patch: MappingPatch): boolean {
+  const next = { ...mapping, ...patch };
+  return (
+    isFormatColumnChanged("date_order", mapping, next) ||
+    isFormatColumnChanged("sign", mapping, next)
+  );
+}
+
 /** Applies `patch`, and removes a question whose example came from a column that has changed. */
-export function correctMapping<Mapped extends MappedTable>(
-  mapped: Mapped,
-  patch: MappingPatch,
-): Mapped {
+export function correctMapping(mapped: MappedTable, patch: MappingPatch): MappedTable {
   const mapping = { ...mapped.mapping, ...patch };
-  const isCurrent = ({ kind }: MappingQuestion): boolean => {
-    if (kind === "columns") return true;
-    const field = kind === "date_order" ? "dateColumn" : "amountColumn";
-    return mapping[field] === mapped.mapping[field];
-  };
-  return { ...mapped, mapping, questions: mapped.questions.filter(isCurrent) };
+  const questions = mapped.questions.filter(
+    ({ kind }) => !isFormatColumnChanged(kind, mapped.mapping, mapping),
+  );
+  // The saved settings are no longer the ones in use.
+  return { ...mapped, mapping, questions, isSavedMappingApplied: false };
 }
 
 export function isPatchApplied(mapping: ColumnMapping, patch: MappingPatch): boolean {

@@ -25,7 +25,7 @@ export type SavedMapping = ColumnMapping & { encoding?: string };
 
 export type MappedTable = MappingDetection & { table: StatementTable };
 
-type MappingOptions = {
+export type MappingOptions = {
   accountCurrency: string;
   savedMapping?: SavedMapping;
   /** Whether `savedMapping` belongs to another account, and so perhaps to another bank. */

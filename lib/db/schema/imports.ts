@@ -1,5 +1,5 @@
 import { integer, sqliteTable, text, uniqueIndex } from "drizzle-orm/sqlite-core";
-import type { ColumnMapping } from "@/lib/statement/column-mapping";
+import type { SavedMapping } from "@/lib/import/open-statement";
 import { accounts } from "./accounts";
 
 export const importBatches = sqliteTable("import_batches", {
@@ -24,8 +24,8 @@ export const mappingProfiles = sqliteTable(
       .notNull()
       .references(() => accounts.id, { onDelete: "cascade" }),
     headerSignature: text("header_signature").notNull(),
-    /** Columns, date format, decimal separator and header row; always read and written whole. */
-    mapping: text("mapping", { mode: "json" }).$type<ColumnMapping>().notNull(),
+    /** Columns, formats, header row and a corrected encoding; always read and written whole. */
+    mapping: text("mapping", { mode: "json" }).$type<SavedMapping>().notNull(),
     lastUsedAt: text("last_used_at").notNull(),
   },
   (table) => [uniqueIndex("mapping_profiles_layout").on(table.headerSignature, table.accountId)],
