@@ -1,10 +1,10 @@
 import { memoize } from "@/lib/collections";
 import type { Merchant } from "@/lib/merchant/normalize-merchant";
+import { indexKeywords } from "./index-keywords";
 import { KEYWORD_FILES } from "./keyword-files";
 import { learnCategories, type ManualAssignment } from "./learn-categories";
-import { createKeywordMatcher } from "./match-keyword";
+import { matchKeyword } from "./match-keyword";
 import { type CategoryRulePattern, createRuleMatcher } from "./match-rule";
-import { parseKeywords } from "./parse-keywords";
 import { createKeywordSearch } from "./search-keywords";
 import type { CategoryKey, CategorySource } from "./system-categories";
 
@@ -24,7 +24,7 @@ type CategorizerOptions = {
 
 // Indexing the keywords costs more than categorising a typical statement, so the index is kept.
 const getKeywordSearch = memoize((accountCurrency: string) =>
-  createKeywordSearch(parseKeywords(KEYWORD_FILES, accountCurrency)),
+  createKeywordSearch(indexKeywords(KEYWORD_FILES, accountCurrency)),
 );
 
 /** Returns a function that suggests a category: user rule, learned, keyword, Uncategorised. */
@@ -38,11 +38,11 @@ export function createCategorizer({
   if (uncategorisedId === undefined) {
     throw new Error('categoryIdsByKey has no entry for "uncategorised"');
   }
-  const matchRule = memoize(createRuleMatcher(rules));
+  const matchRule = createRuleMatcher(rules);
   const learnedCategoryIds = learnCategories(manualAssignments);
-  const matchKeyword = createKeywordMatcher(getKeywordSearch(accountCurrency));
+  const searchKeywords = getKeywordSearch(accountCurrency);
 
-  return (merchant, amountMinor) => {
+  const suggestCategory = (merchant: Merchant, isMoneyIn: boolean): CategorySuggestion => {
     const { normalizedMerchant } = merchant;
     const rule = matchRule(normalizedMerchant);
     if (rule) return { categoryId: rule.categoryId, categorySource: "rule", ruleId: rule.id };
@@ -50,7 +50,14 @@ export function createCategorizer({
     const learnedId = learnedCategoryIds.get(normalizedMerchant);
     if (learnedId) return { categoryId: learnedId, categorySource: "learned", ruleId: null };
 
-    const categoryId = categoryIdsByKey.get(matchKeyword(merchant, amountMinor)) ?? uncategorisedId;
+    const categoryKey = matchKeyword(searchKeywords, merchant, isMoneyIn);
+    const categoryId = categoryIdsByKey.get(categoryKey) ?? uncategorisedId;
     return { categoryId, categorySource: "default", ruleId: null };
   };
+
+  // `createMerchantNormalizer` returns one object for repeat visits, so these caches hit by identity.
+  const suggestIncoming = memoize((merchant: Merchant) => suggestCategory(merchant, true));
+  const suggestOutgoing = memoize((merchant: Merchant) => suggestCategory(merchant, false));
+  return (merchant, amountMinor) =>
+    amountMinor > 0 ? suggestIncoming(merchant) : suggestOutgoing(merchant);
 }

@@ -1,4 +1,3 @@
-import { memoize } from "@/lib/collections";
 import type { Merchant } from "@/lib/merchant/normalize-merchant";
 import type { Keyword } from "./parse-keywords";
 import type { KeywordMatch, KeywordSearch } from "./search-keywords";
@@ -7,24 +6,23 @@ import type { CategoryKey } from "./system-categories";
 /** Bank operations, best first. They outrank a merchant that the description also names. */
 const OPERATION_KEYS: CategoryKey[] = ["income", "fees", "cash"];
 
-/** Returns a function that gives the category of the best keyword in a merchant's wording. */
-export function createKeywordMatcher(
+/** Returns the category of the best keyword in the wording of `merchant`. */
+export function matchKeyword(
   searchKeywords: KeywordSearch,
-): (merchant: Merchant, amountMinor: number) => CategoryKey {
-  const rankKeywords = memoize((keywordText: string) => {
-    const matches = searchKeywords(keywordText);
-    const outgoingMatches = matches.filter(({ keyword }) => keyword.categoryKey !== "income");
-    return { incoming: rankMatches(matches), outgoing: rankMatches(outgoingMatches) };
-  });
+  { keywordText, normalizedMerchant }: Merchant,
+  isMoneyIn: boolean,
+): CategoryKey {
+  const matches = searchKeywords(keywordText).filter(
+    ({ keyword }) =>
+      (isMoneyIn || keyword.categoryKey !== "income") && isAnchorMet(keyword, normalizedMerchant),
+  );
+  return rankMatches(matches)[0]?.categoryKey ?? "uncategorised";
+}
 
-  return ({ keywordText, normalizedMerchant }, amountMinor) => {
-    const { incoming, outgoing } = rankKeywords(keywordText);
-    const keyword = (amountMinor > 0 ? incoming : outgoing).find(
-      ({ isAnchored, searchText }) =>
-        !isAnchored || ` ${normalizedMerchant} `.startsWith(searchText),
-    );
-    return keyword?.categoryKey ?? "uncategorised";
-  };
+function isAnchorMet({ anchor, searchText }: Keyword, normalizedMerchant: string): boolean {
+  if (anchor === "none") return true;
+  const key = ` ${normalizedMerchant} `;
+  return anchor === "whole" ? key === searchText : key.startsWith(searchText);
 }
 
 /** Sorts by rank. Within a rank the leftmost wins, since a name comes before its address. */

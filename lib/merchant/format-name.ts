@@ -1,4 +1,5 @@
 import type { Token } from "./tokenize-description";
+import { isListedName } from "./vocabulary";
 
 const KEPT_SEPARATORS = new Set(["&", " & ", "-", "+", " + "]);
 const TITLE_PATTERN = /^(?:st|rd|mr|mrs|ms|dr)$/;
@@ -9,21 +10,22 @@ const CAPITAL_PATTERN = /(?:^| )(?:[dlo]['’])?./gu;
 /** Joins `tokens` into a readable name, in title case unless the bank wrote mixed case. */
 export function formatName(tokens: Token[]): string {
   let name = "";
-  for (const token of tokens) {
-    if (name !== "") name += KEPT_SEPARATORS.has(token.separator) ? token.separator : " ";
-    name += formatToken(token, name === "");
+  for (const [index, token] of tokens.entries()) {
+    if (index > 0) name += KEPT_SEPARATORS.has(token.separator) ? token.separator : " ";
+    name += formatToken(token, tokens[index - 1]);
   }
   return name;
 }
 
-function formatToken({ kind, text, folded }: Token, isFirst: boolean): string {
+function formatToken({ kind, text, folded }: Token, previous: Token | undefined): string {
   const upperCase = text.toUpperCase();
   const isMixedCase = text !== upperCase && text !== text.toLowerCase();
-  if (kind === "name" || isMixedCase) return text;
+  if (isListedName(kind) || isMixedCase) return text;
 
   // Lower-casing the Turkish İ would leave a combining dot.
   const lowerCase = text.replaceAll("İ", "i").toLowerCase();
-  if (kind === "connector" && !isFirst && folded.length > 1) return lowerCase;
+  const isParticle = kind === "connector" || (kind === "article" && previous?.kind === "connector");
+  if (isParticle && previous && folded.length > 1) return lowerCase;
 
   const isInitials = INITIALS_PATTERN.test(text) || (kind === "word" && folded.length <= 2);
   if (isInitials && !TITLE_PATTERN.test(folded)) return upperCase;

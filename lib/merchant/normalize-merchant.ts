@@ -2,8 +2,9 @@ import { memoize } from "@/lib/collections";
 import { foldText } from "@/lib/text/fold-text";
 import { formatName } from "./format-name";
 import { maskReferences } from "./mask-references";
-import { MAXIMUM_TOKEN_COUNT, selectName } from "./select-name";
+import { isParticle, MAXIMUM_TOKEN_COUNT, selectName } from "./select-name";
 import { type Token, tokenizeDescription } from "./tokenize-description";
+import { isListedName } from "./vocabulary";
 
 export type Merchant = {
   /** The folded key: at most 3 tokens joined by one space, never empty. */
@@ -45,10 +46,10 @@ function deriveMerchant(description: string): Merchant {
   );
   // Without a name the channel wording stands in, and without that the numbers do.
   const fallback = wording.length > 0 ? wording : tokens;
-  const keyTokens = name.length > 0 ? name : fallback.slice(0, MAXIMUM_TOKEN_COUNT);
+  const nameTokens = name.length > 0 ? name : fallback.slice(0, MAXIMUM_TOKEN_COUNT);
   return {
-    normalizedMerchant: createKey(keyTokens),
-    merchantName: formatName(keyTokens),
+    normalizedMerchant: createKey(nameTokens),
+    merchantName: formatName(nameTokens),
     keywordText: wording.map((token) => token.folded).join(" "),
   };
 }
@@ -60,10 +61,19 @@ function isWording({ kind }: Token, previous: Token | undefined): boolean {
 }
 
 function createKey(tokens: Token[]): string {
-  // Every variant of a listed name takes its key from the usual spelling.
-  const key = tokens
-    .map(({ kind, text, folded }) => (kind === "name" ? foldText(text).replace("'", "") : folded))
+  const words = tokens.flatMap(listKeyWords);
+  if (words.length <= MAXIMUM_TOKEN_COUNT) return words.join(" ");
+
+  // A longer name has its distinctive word last: "Pharmacie de la Gare" gives "pharmacie gare".
+  return tokens
+    .filter((token, index) => index === 0 || !isParticle(token))
+    .slice(-MAXIMUM_TOKEN_COUNT)
+    .flatMap(listKeyWords)
+    .slice(0, MAXIMUM_TOKEN_COUNT)
     .join(" ");
-  // A listed phrase is one token of several words.
-  return key.split(" ", MAXIMUM_TOKEN_COUNT).join(" ");
+}
+
+/** A listed phrase is one token of several words. A listed name gives its usual spelling. */
+function listKeyWords({ kind, text, folded }: Token): string[] {
+  return (isListedName(kind) ? foldText(text).replace("'", "") : folded).split(" ");
 }

@@ -1,5 +1,5 @@
 import { splitWords, type Word } from "./split-words";
-import { findPhrase } from "./vocabulary";
+import { findPhrase, isListedName } from "./vocabulary";
 
 const LETTERS_FIRST_PATTERN = /^(\P{N}{2,})(\p{N}+|\p{N}{2,}\P{N}{1,3})$/u;
 const DIGITS_FIRST_PATTERN = /^(\p{N}+)(\P{N}{3,})$/u;
@@ -24,11 +24,12 @@ export function separateDigits(word: Word, isNameStarted: boolean): Word[] | und
   if (!letters || !digits) return undefined;
 
   const kind = findPhrase([letters], 0)?.kind;
-  if (!isNameStarted && (kind === "name" || kind === "channel" || kind === "month")) return parts;
+  if (!isNameStarted && (isListedName(kind) || kind === "channel" || kind === "month"))
+    return parts;
   const isStoreNumber = lettersFirst && /\d$/.test(digits.folded) && !word.separator.includes("*");
   if (isNameStarted && !isStoreNumber) return undefined;
   if (!lettersFirst && isNameWithDigits(word)) return undefined;
-  return isStem(letters.folded, digits.text.length) ? parts : undefined;
+  return kind === "generic" || isStem(letters.folded, digits.text.length) ? parts : undefined;
 }
 
 /** Whether `word` has the shape of O2, 3M, Car2Go or 1Password. */

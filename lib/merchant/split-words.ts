@@ -15,7 +15,6 @@ const INITIALS =
 const LETTERS_AND_DIGITS = /[\p{L}\p{N}][\p{L}\p{M}\p{N}]*(?:['’`]\p{L}+)*/u;
 const WORD_PATTERN = new RegExp(`${INITIALS.source}|${LETTERS_AND_DIGITS.source}`, "gu");
 const PLAIN_WORD_PATTERN = /^\w+$/;
-const FOLDED_PHRASE_PATTERN = /^[a-z]+(?: [a-z]+)*$/;
 const IGNORED_PATTERN = /['’`. ]/g;
 
 /** Splits `text` into runs of letters and digits, in any script. */
@@ -36,7 +35,6 @@ export function splitWords(text: string): Word[] {
 
 /** Returns the folded words of `text`, joined by one space. */
 export function foldPhrase(text: string): string {
-  if (FOLDED_PHRASE_PATTERN.test(text)) return text;
   return (text.match(WORD_PATTERN) ?? []).map(foldWord).join(" ");
 }
 

@@ -3,6 +3,7 @@ import { splitWords, type Word } from "./split-words";
 import {
   DOMAIN_SUFFIXES,
   findPhrase,
+  isListedName,
   type Phrase,
   type PhraseKind,
   PROCESSORS,
@@ -45,7 +46,7 @@ export function tokenizeDescription(description: string): Token[] {
 
     const kind: TokenKind = hasDigit
       ? classifyNumber(word, words[index - 1], words[index + 1], isNameStarted)
-      : classifyWord(word, words[index + 1], phrase);
+      : classifyWord(word, words[index - 1], words[index + 1], phrase);
     const token = { kind, text: word.text, folded: word.folded, separator: word.separator };
     const wordCount = phrase?.foldedWords.length ?? 1;
     if (phrase) {
@@ -53,7 +54,7 @@ export function tokenizeDescription(description: string): Token[] {
       token.folded = phrase.folded;
     }
     tokens.push(token);
-    isNameStarted ||= kind === "word" || kind === "name";
+    isNameStarted ||= kind === "word" || isListedName(kind);
     index += wordCount;
   }
   return tokens;
@@ -65,10 +66,18 @@ function insertWordBreaks(text: string): string {
   return text.normalize("NFKC").replace(UNSPACED_BREAK_PATTERN, " $& ");
 }
 
-function classifyWord(word: Word, next: Word | undefined, phrase: Phrase | undefined): TokenKind {
+function classifyWord(
+  word: Word,
+  previous: Word | undefined,
+  next: Word | undefined,
+  phrase: Phrase | undefined,
+): TokenKind {
   if (next?.separator.includes("*") && PROCESSORS.has(word.folded)) return "channel";
   const isDomainSuffix = word.separator === "." && DOMAIN_SUFFIXES.has(word.folded);
   if (isDomainSuffix || word.separator === "@") return "label";
+  // "Slice & Co" and "Hair and Spa" are names, not legal forms.
+  const isAfterAnd = word.separator.includes("&") || previous?.folded === "and";
+  if (phrase?.kind === "legalSuffix" && isAfterAnd) return "generic";
   return phrase?.kind ?? (MASK_PATTERN.test(word.folded) ? "figure" : "word");
 }
 
@@ -78,6 +87,9 @@ function classifyNumber(
   next: Word | undefined,
   isNameStarted: boolean,
 ): TokenKind {
+  // A bank identifier such as ABCDNL2A has the shape of a name with digits.
+  if (previous?.folded === "bic") return "reference";
+
   const isJoinedToNumber =
     (FIGURE_SEPARATORS.has(word.separator) && startsWithDigit(previous)) ||
     (FIGURE_SEPARATORS.has(next?.separator ?? "") && startsWithDigit(next));

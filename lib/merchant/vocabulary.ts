@@ -1,6 +1,7 @@
 import { groupBy } from "@/lib/collections";
 import articles from "@/locales/merchant/articles.json";
 import billingWords from "@/locales/merchant/billing-words.json";
+import chains from "@/locales/merchant/chains.json";
 import channels from "@/locales/merchant/channels.json";
 import cities from "@/locales/merchant/cities.json";
 import connectors from "@/locales/merchant/connectors.json";
@@ -17,6 +18,7 @@ import unspacedWording from "@/locales/merchant/unspaced-wording.json";
 import { foldPhrase, type Word } from "./split-words";
 
 export type PhraseKind =
+  | "chain"
   | "name"
   | "channel"
   | "label"
@@ -32,47 +34,61 @@ export type Phrase = {
   kind: PhraseKind;
   folded: string;
   foldedWords: string[];
-  /** The usual spelling, for a phrase of kind "name". */
+  /** The usual spelling, for a phrase of kind "chain" or "name". */
   spelling?: string;
 };
 
 type WordList = string[] | Record<string, string[]>;
 
-function foldList(list: WordList): string[] {
-  return Object.values(list).flat().map(foldPhrase);
+function createPhrases(kind: PhraseKind, list: WordList, spelling?: string): Phrase[] {
+  return Object.values(list)
+    .flat()
+    .map((folded) => ({ kind, folded, foldedWords: folded.split(" "), spelling }));
 }
 
-function createPhrases(kind: PhraseKind, list: WordList): Phrase[] {
-  return foldList(list).map((folded) => ({ kind, folded, foldedWords: folded.split(" ") }));
+function createNames(kind: PhraseKind, variantsBySpelling: Record<string, string[]>): Phrase[] {
+  return Object.entries(variantsBySpelling).flatMap(([spelling, variants]) =>
+    createPhrases(kind, [foldPhrase(spelling), ...variants], spelling),
+  );
 }
 
-// Of two equal phrases the earlier one wins.
+// The lists are stored folded. Of two equal phrases the earlier one wins.
 const PHRASES = [
-  ...Object.entries(names).flatMap(([spelling, variants]) =>
-    createPhrases("name", [spelling, ...variants]).map((phrase) => ({ ...phrase, spelling })),
-  ),
-  ...createPhrases("channel", channels),
-  ...createPhrases("label", [...referenceLabels, ...legalPrefixes, ...unspacedWording]),
-  ...createPhrases("connector", connectors),
-  ...createPhrases("article", articles),
-  ...createPhrases("generic", genericWords),
-  ...createPhrases("month", months),
-  ...createPhrases("billing", billingWords),
-  ...createPhrases("legalSuffix", legalSuffixes),
-  ...createPhrases("city", cities),
-].sort((left, right) => right.foldedWords.length - left.foldedWords.length);
+  createNames("chain", chains),
+  createNames("name", names),
+  createPhrases("channel", channels),
+  createPhrases("label", [...referenceLabels, ...legalPrefixes, ...unspacedWording]),
+  createPhrases("connector", connectors),
+  createPhrases("article", articles),
+  createPhrases("generic", genericWords),
+  createPhrases("month", months),
+  createPhrases("billing", billingWords),
+  createPhrases("legalSuffix", legalSuffixes),
+  createPhrases("city", cities),
+].flat();
 
 const PHRASES_BY_FIRST_WORD = groupBy(PHRASES, (phrase) => phrase.foldedWords[0]);
 
-export const PROCESSORS: ReadonlySet<string> = new Set(foldList(processors));
-export const LOCATION_CODES: ReadonlySet<string> = new Set(foldList(locationCodes));
+export const PROCESSORS: ReadonlySet<string> = new Set(processors);
+export const LOCATION_CODES: ReadonlySet<string> = new Set(Object.values(locationCodes).flat());
 export const DOMAIN_SUFFIXES: ReadonlySet<string> = new Set(domainSuffixes);
 /** Channel wording and legal forms that Chinese, Japanese and Korean join to the name. */
 export const UNSPACED_WORDING: readonly string[] = unspacedWording;
 
 /** Returns the longest listed phrase that starts at `words[index]`. */
 export function findPhrase(words: readonly Word[], index: number): Phrase | undefined {
-  return PHRASES_BY_FIRST_WORD.get(words[index]?.folded)?.find(({ foldedWords }) =>
-    foldedWords.every((folded, offset) => words[index + offset]?.folded === folded),
-  );
+  let longest: Phrase | undefined;
+  for (const phrase of PHRASES_BY_FIRST_WORD.get(words[index]?.folded) ?? []) {
+    const { foldedWords } = phrase;
+    if (foldedWords.length <= (longest?.foldedWords.length ?? 0)) continue;
+    if (foldedWords.every((folded, offset) => words[index + offset]?.folded === folded)) {
+      longest = phrase;
+    }
+  }
+  return longest;
+}
+
+/** Whether `kind` is that of an entry in `chains.json` or `names.json`. */
+export function isListedName(kind: string | undefined): boolean {
+  return kind === "chain" || kind === "name";
 }

@@ -95,6 +95,7 @@ describe("keywords", () => {
     ["BURGERKING 12", "eating_out"],
     ["CARREFOURLYON", "groceries"],
     ["HARBOUR RESTAURAN", "eating_out"],
+    ["TEXAS ROADHO 12", "eating_out"],
   ])("match run-together and truncated spellings: %s", (description, expectedKey) => {
     expect(categorize(description).categoryId).toBe(expectedKey);
   });
@@ -131,12 +132,27 @@ describe("keywords", () => {
   });
 
   it.each([
+    "VIR PAUL MARTIN",
+    "VIR NICOLAS PICARD",
+    "TRANSFER TO BEN MORRISON",
+    "TRANSFER TO ANN MCDONALD",
+  ])("do not take a person for a brand of the same name: %s", (description) => {
+    expect(categorize(description).categoryId).toBe("transfers");
+  });
+
+  it("match a brand that is also a given name when it is the whole name", () => {
+    expect(categorize("CB PAUL 0042").categoryId).toBe("eating_out");
+  });
+
+  it.each([
     ["TOTAL 0042", "EUR", "transport"],
     ["TOTAL 0042", "USD", "uncategorised"],
     ["ZORBLAT TOTAL", "EUR", "uncategorised"],
     ["DU 0042", "AED", "utilities"],
     ["DU 0042", "EUR", "uncategorised"],
-    ["DELTA 0042", "USD", "uncategorised"],
+    ["DELTA 0042", "EUR", "uncategorised"],
+    ["DELTA 0042", "USD", "travel"],
+    ["DELTA ZORBLAT", "USD", "uncategorised"],
     ["DELTA AIR LINES", "EUR", "travel"],
     ["METRO PIZZA", "CAD", "eating_out"],
   ])("need a region or a second word for %s in %s", (description, accountCurrency, expectedKey) => {

@@ -5,6 +5,7 @@ import { KEYWORD_FILES, type KeywordLists } from "@/lib/categorization/keyword-f
 import { SYSTEM_CATEGORIES } from "@/lib/categorization/system-categories";
 import { memoize } from "@/lib/collections";
 import { normalizeMerchant } from "@/lib/merchant/normalize-merchant";
+import { foldPhrase } from "@/lib/merchant/split-words";
 import currencies from "@/lib/money/currencies.json";
 
 const CATEGORY_KEYS = SYSTEM_CATEGORIES.map(({ key }) => key);
@@ -13,7 +14,7 @@ const NO_CURRENCY = "XXX";
 
 const listsSchema = z.partialRecord(
   z.enum(CATEGORY_KEYS),
-  z.array(z.string().regex(/^[*^]?[^*^]{2,}\*?$/)),
+  z.array(z.string().regex(/^(?:[*^]?[^*^$]{2,}\*?|\^[^*^$]{2,}\$)$/)),
 );
 const fileSchema = z.strictObject({
   currencies: z.array(z.enum(currencies.map(({ code }) => code))).optional(),
@@ -36,7 +37,7 @@ function listIneffectiveEntries(lists: KeywordLists | undefined, currency: strin
   return Object.entries(lists ?? {}).flatMap(([categoryKey, entries]) =>
     entries.filter((entry) => {
       const amountMinor = categoryKey === "income" ? 1 : -1;
-      const merchant = normalizeMerchant(entry.replace(/[*^]/g, ""));
+      const merchant = normalizeMerchant(entry.replace(/[*^$]/g, ""));
       return getCategorizer(currency)(merchant, amountMinor).categoryId !== categoryKey;
     }),
   );
@@ -50,6 +51,17 @@ describe("the keyword files", () => {
 
   it("use known sections, category keys, currencies and markers", () => {
     expect(z.array(fileSchema).safeParse(KEYWORD_FILES).error?.issues).toBeUndefined();
+  });
+
+  it("hold folded entries only", () => {
+    const phrases = KEYWORD_FILES.flatMap((file) => [
+      file.keywords,
+      file.localKeywords,
+      file.weakKeywords,
+    ])
+      .flatMap((lists) => Object.values(lists ?? {}).flat())
+      .map((entry) => entry.replace(/[*^$]/g, ""));
+    expect(phrases.filter((phrase) => phrase !== foldPhrase(phrase))).toEqual([]);
   });
 
   it("name their currencies when they have local keywords", () => {

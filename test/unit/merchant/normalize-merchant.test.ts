@@ -48,6 +48,39 @@ describe("the merchant key", () => {
     },
   );
 
+  it.each(["TESCO SMALLTOWN", "TESCO STORES 3021", "POS 1203 LONDON TESCO", "TESCO EXTRA HIGH ST"])(
+    "is the same for every branch of a listed chain: %s",
+    (description) => {
+      expect(getKey(description)).toBe("tesco");
+    },
+  );
+
+  it("tells a chain from its other businesses", () => {
+    expect(getKey("TESCO MOBILE 0042")).toBe("tesco mobile");
+  });
+
+  it("leaves out a subscription's reference of letters alone", () => {
+    expect(getKey("SPOTIFY PABCDEFGH")).toBe("spotify");
+  });
+
+  it.each([
+    ["STANDING ORDER TO A SMITH", "a smith"],
+    ["RENT MARCH J SMITH", "rent j smith"],
+    ["Miete 03/2026 Hans Becker", "miete hans becker"],
+    ["VIR SEPA M OU MME JEAN DUPONT", "jean dupont"],
+    ["SEPA Overboeking IBAN: NL12ABCD0123456789 BIC: ABCDNL2A Naam: Els Smit", "els smit"],
+  ])("keeps what tells one payee from another: %s", (description, expectedKey) => {
+    expect(getKey(description)).toBe(expectedKey);
+  });
+
+  it.each([
+    ["PHARMACIE DE LA GARE", "pharmacie gare"],
+    ["AUTO POSTO SAO JORGE", "posto sao jorge"],
+    ["CITY OF SAN DIEGO", "city san diego"],
+  ])("reaches the distinctive word after generic ones: %s", (description, expectedKey) => {
+    expect(getKey(description)).toBe(expectedKey);
+  });
+
   it("keeps at most three tokens", () => {
     expect(getKey("Green Valley Farm Produce Stall")).toBe("green valley farm");
   });
@@ -119,6 +152,12 @@ describe("the merchant name", () => {
     ["MC DONALDS 12", "McDonald's"],
     ["AMZN Mktp US*2K4AB12", "Amazon"],
     ["BookNook", "BookNook"],
+    ["SLICE & CO PIZZA 1234", "Slice & Co Pizza"],
+    ["Muster GmbH & Co. KG", "Muster"],
+    ["PHARMACIE DE LA GARE", "Pharmacie de la Gare"],
+    ["Kartenzahlung E-CENTER 12", "E-Center"],
+    ["BOOKNOOK *BOOKNOOK", "Booknook"],
+    ["PREMIER INN44012345", "Premier Inn"],
   ])("of %s reads %s", (description, expectedName) => {
     expect(normalizeMerchant(description).merchantName).toBe(expectedName);
   });
