@@ -117,12 +117,12 @@ CREATE TABLE `transactions` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `transactions_fingerprint` ON `transactions` (`account_id`,`date`,`fingerprint`);--> statement-breakpoint
-CREATE INDEX `transactions_date` ON `transactions` (`date`);--> statement-breakpoint
-CREATE INDEX `transactions_merchant` ON `transactions` (`normalized_merchant`,`date`);--> statement-breakpoint
-CREATE INDEX `transactions_category` ON `transactions` (`category_id`,`date`);--> statement-breakpoint
-CREATE INDEX `transactions_batch` ON `transactions` (`batch_id`);--> statement-breakpoint
+CREATE INDEX `transactions_date` ON `transactions` (`date`,`amount_minor`,`currency`,`excluded`);--> statement-breakpoint
+CREATE INDEX `transactions_merchant` ON `transactions` (`normalized_merchant`,`date`,`amount_minor`,`currency`,`excluded`,`account_id`);--> statement-breakpoint
+CREATE INDEX `transactions_category` ON `transactions` (`category_id`,`date`,`amount_minor`,`currency`,`excluded`,`category_source`,`normalized_merchant`);--> statement-breakpoint
+CREATE INDEX `transactions_batch` ON `transactions` (`batch_id`,`date`);--> statement-breakpoint
 CREATE INDEX `transactions_currency` ON `transactions` (`currency`);--> statement-breakpoint
-CREATE INDEX `transactions_series` ON `transactions` (`recurring_series_id`) WHERE recurring_series_id is not null;--> statement-breakpoint
+CREATE INDEX `transactions_series` ON `transactions` (`recurring_series_id`,`date`) WHERE recurring_series_id is not null;--> statement-breakpoint
 CREATE INDEX `transactions_manual_category` ON `transactions` (`normalized_merchant`,`category_id`) WHERE category_source = 'manual';--> statement-breakpoint
 CREATE TABLE `transfer_pairs` (
 	`outgoing_id` text NOT NULL,

@@ -14,6 +14,8 @@ export type AmountSql = {
   convert: (amountMinor: SQLWrapper, currency: SQLWrapper) => SQL<number | null>;
   /** A transaction's signed amount in the base currency; null without a rate. */
   baseAmountMinor: SQL<number | null>;
+  /** True when `baseAmountMinor` is not null, and cheaper to evaluate. */
+  hasRate: SQL;
   /** True for money out that is not excluded and has a rate. */
   isSpending: SQL;
   /** Aggregate: the spending of the group, as a positive number. */
@@ -36,14 +38,18 @@ export async function loadAmountSql(session: Session): Promise<AmountSql> {
   };
 
   const baseAmountMinor = convert(transactions.amountMinor, transactions.currency);
-  const isCounted = sql`not ${transactions.excluded} and ${baseAmountMinor} is not null`;
-  const isSpending = sql`(${transactions.amountMinor} < 0 and ${isCounted})`;
-  const isIncome = sql`(${transactions.amountMinor} > 0 and ${isCounted})`;
+  const currencies = [baseCurrency, ...rates.map(({ currency }) => currency)];
+  // The unary plus keeps SQLite off the currency's index, which would ignore the period.
+  const hasRate = sql`+${transactions.currency} in ${currencies}`;
+  const isMoneyOut = sql`${transactions.amountMinor} < 0 and not ${transactions.excluded}`;
+  const isMoneyIn = sql`${transactions.amountMinor} > 0 and not ${transactions.excluded}`;
   return {
     convert,
     baseAmountMinor,
-    isSpending,
-    spendingMinor: sql`coalesce(-sum(${baseAmountMinor}) filter (where ${isSpending}), 0)`,
-    incomeMinor: sql`coalesce(sum(${baseAmountMinor}) filter (where ${isIncome}), 0)`,
+    hasRate,
+    isSpending: sql`(${isMoneyOut} and ${hasRate})`,
+    // sum() passes over the null amount of a transaction without a rate.
+    spendingMinor: sql`coalesce(-sum(${baseAmountMinor}) filter (where ${isMoneyOut}), 0)`,
+    incomeMinor: sql`coalesce(sum(${baseAmountMinor}) filter (where ${isMoneyIn}), 0)`,
   };
 }

@@ -76,6 +76,7 @@ export async function insertImportedTransactions(
       row.categorySource,
       row.fingerprint,
     ]);
+    // As JSONB a row is parsed once, not once per column. OFFSET stops SQLite from inlining that.
     return session.run(sql`
       insert into transactions (
         account_id, batch_id, id, date, description, normalized_merchant, merchant_name,
@@ -83,7 +84,7 @@ export async function insertImportedTransactions(
       select
         ${batch.accountId}, ${batch.id}, value->>0, value->>1, value->>2, value->>3, value->>4,
         value->>5, value->>6, value->>7, value->>8, value->>9, value->>10
-      from json_each(${JSON.stringify(values)})`);
+      from (select jsonb(value) as value from json_each(${JSON.stringify(values)}) limit -1 offset 0)`);
   };
   await forEachChunk(rows, task, insertChunk, INSERT_CHUNK_SIZE);
 }

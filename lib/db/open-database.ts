@@ -2,6 +2,9 @@ import migrationBundle from "@/drizzle/migrations";
 import type { Result } from "@/lib/result";
 import { createDatabase, type Database, runInTransaction, type SqlConnection } from "./database";
 
+const PAGE_SIZE_BYTES = 16_384;
+const CACHE_SIZE_KIBIBYTES = 16_384;
+
 /** The script at index `n` takes the database from format `n` to format `n + 1`. */
 const MIGRATION_SCRIPTS: string[] = Object.values(migrationBundle.migrations);
 
@@ -27,6 +30,10 @@ export async function openDatabase(
   if (storedVersion > MIGRATION_SCRIPTS.length) return { ok: false, errorCode: "newer_format" };
 
   await connection.execute("pragma secure_delete = on", []);
+  // The page size applies only to a new file. The defaults, 4 KB and 2 MB, slow imports and scans.
+  await connection.execute(`pragma page_size = ${PAGE_SIZE_BYTES}`, []);
+  await connection.execute(`pragma cache_size = -${CACHE_SIZE_KIBIBYTES}`, []);
+  await connection.execute("pragma temp_store = memory", []);
   // With foreign keys on, a migration that rebuilds a parent table would delete its child rows.
   await connection.execute("pragma foreign_keys = off", []);
   for (const [index, script] of MIGRATION_SCRIPTS.entries()) {

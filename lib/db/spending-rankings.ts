@@ -1,4 +1,4 @@
-import { and, count, desc, max, type SQL, sql } from "drizzle-orm";
+import { and, count, desc, eq, max, type SQL, sql } from "drizzle-orm";
 import type { IsoDate } from "@/lib/dates/iso-date";
 import type { Cadence } from "@/lib/recurring/cadence";
 import type { AmountSql } from "./amount-sql";
@@ -94,22 +94,34 @@ export function listLargestMerchants(
 ): Promise<MerchantSpending[]> {
   const { date, normalizedMerchant, merchantName, categoryId } = transactions;
   const spendingMinor = amounts.spendingMinor.as("spending_minor");
-  return session
+  // The ranking reads only indexed columns; the table is read for the merchants of the page.
+  const ranking = session
     .select({
-      normalizedMerchant,
-      // With max() in the select list, SQLite takes the ungrouped columns from that row.
-      lastDate: max(date),
-      merchantName,
-      categoryId,
+      // With max() in the select list, SQLite takes the rowid from that row.
+      lastDate: max(date).as("last_date"),
+      lastRowId: sql`rowid`.as("last_rowid"),
       spendingMinor,
-      paymentCount: count(),
+      paymentCount: count().as("payment_count"),
     })
     .from(transactions)
     .where(matchesRanking(amounts, filter))
     .groupBy(normalizedMerchant)
     .orderBy(desc(spendingMinor), normalizedMerchant)
     .limit(limit)
-    .offset(offset);
+    .offset(offset)
+    .as("ranking");
+  return session
+    .select({
+      normalizedMerchant,
+      lastDate: date,
+      merchantName,
+      categoryId,
+      spendingMinor: ranking.spendingMinor,
+      paymentCount: ranking.paymentCount,
+    })
+    .from(ranking)
+    .innerJoin(transactions, eq(sql`transactions.rowid`, ranking.lastRowId))
+    .orderBy(desc(ranking.spendingMinor), normalizedMerchant);
 }
 
 /** For each of `payments`, returns the amounts of the latest earlier payments to its merchant. */

@@ -19,10 +19,12 @@ export type TransactionFilter = {
 function matchesSearchTerm(term: string): SQL | undefined {
   const { searchIndexText } = transactions;
   const wording = sql`substr(${searchIndexText}, instr(${searchIndexText}, char(10)))`;
-  // instr() has no wildcards, so % and _ stay text.
+  // instr() has no wildcards, so % and _ stay text. Most rows fail before the costly substr().
   return or(
-    sql`instr(${wording}, ${term})`,
-    ...listAmountPrefixes(term).map((prefix) => sql`instr(${searchIndexText}, ${prefix}) = 1`),
+    sql`(instr(${searchIndexText}, ${term}) and instr(${wording}, ${term}))`,
+    ...listAmountPrefixes(term).map(
+      (prefix) => sql`substr(${searchIndexText}, 1, ${prefix.length}) = ${prefix}`,
+    ),
   );
 }
 

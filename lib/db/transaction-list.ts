@@ -109,8 +109,8 @@ export async function getTransactionTotals(
   session: Session,
   filter: TransactionFilter,
 ): Promise<TransactionTotals> {
-  const { baseAmountMinor, spendingMinor, incomeMinor } = await loadAmountSql(session);
-  const isUnconverted = sql`not ${transactions.excluded} and ${baseAmountMinor} is null`;
+  const { hasRate, spendingMinor, incomeMinor } = await loadAmountSql(session);
+  const isUnconverted = sql`not ${hasRate} and not ${transactions.excluded}`;
   const [totals] = await session
     .select({
       transactionCount: count(),

@@ -7,7 +7,7 @@ import { transactions } from "./schema/transactions";
 const IS_UNCATEGORISED = sql`${transactions.categoryId} = (select id from categories where key = 'uncategorised')`;
 
 // A rule never changes a manual choice, so those transactions cannot be sorted by merchant.
-const IS_SORTABLE = sql`${IS_UNCATEGORISED} and ${transactions.categorySource} <> 'manual'`;
+const IS_SORTABLE = sql`${transactions.categorySource} <> 'manual'`;
 
 export type UncategorisedSummary = {
   merchantCount: number;
@@ -29,18 +29,19 @@ export type UncategorisedMerchant = {
 
 export async function getUncategorisedSummary(session: Session): Promise<UncategorisedSummary> {
   const { baseAmountMinor, isSpending, spendingMinor } = await loadAmountSql(session);
-  const [totals] = await session
+  // Two statements, so that each reads one covering index.
+  const [overall] = await session.select({ spendingMinor }).from(transactions);
+  const [uncategorised] = await session
     .select({
       spendingMinor,
-      uncategorisedMinor: sql<number>`total(-${baseAmountMinor}) filter (where ${IS_UNCATEGORISED})`,
       sortableMinor: sql<number>`total(-${baseAmountMinor}) filter (where ${IS_SORTABLE})`,
       merchantCount: sql<number>`count(distinct ${transactions.normalizedMerchant}) filter (where ${IS_SORTABLE})`,
     })
     .from(transactions)
-    .where(isSpending);
-  if (!totals) throw new Error("The aggregate query returned no row");
-  const { merchantCount, sortableMinor, uncategorisedMinor } = totals;
-  const categorisedShare = 1 - uncategorisedMinor / (totals.spendingMinor || 1);
+    .where(and(IS_UNCATEGORISED, isSpending));
+  if (!overall || !uncategorised) throw new Error("The aggregate query returned no row");
+  const { merchantCount, sortableMinor } = uncategorised;
+  const categorisedShare = 1 - uncategorised.spendingMinor / (overall.spendingMinor || 1);
   return { merchantCount, sortableMinor, categorisedShare };
 }
 
@@ -62,7 +63,7 @@ export async function listUncategorisedMerchants(
       description,
     })
     .from(transactions)
-    .where(and(IS_SORTABLE, isSpending))
+    .where(and(IS_UNCATEGORISED, IS_SORTABLE, isSpending))
     .groupBy(normalizedMerchant)
     .orderBy(desc(spendingMinor), normalizedMerchant)
     .limit(limit);

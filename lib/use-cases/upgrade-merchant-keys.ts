@@ -84,8 +84,8 @@ export async function upgradeMerchantKeys(context: UseCaseContext): Promise<void
   const settings = await context.database.read(findSettings);
   if (!settings || settings.normalizerVersion === NORMALIZER_VERSION) return;
 
-  const { normalizeMerchant } = await import("@/lib/merchant/normalize-merchant");
-  const getMerchant = memoize(normalizeMerchant);
+  const { createMerchantNormalizer } = await import("@/lib/merchant/normalize-merchant");
+  const getMerchant = createMerchantNormalizer();
   const getNewKey = (description: string): string => getMerchant(description).normalizedMerchant;
   const task = createTask();
 

@@ -37,20 +37,31 @@ export const transactions = sqliteTable(
       onDelete: "set null",
     }),
   },
-  (table) => [
-    uniqueIndex("transactions_fingerprint").on(table.accountId, table.date, table.fingerprint),
-    index("transactions_date").on(table.date),
-    index("transactions_merchant").on(table.normalizedMerchant, table.date),
-    index("transactions_category").on(table.categoryId, table.date),
-    index("transactions_batch").on(table.batchId),
-    index("transactions_currency").on(table.currency),
-    index("transactions_series")
-      .on(table.recurringSeriesId)
-      .where(sql`recurring_series_id is not null`),
-    index("transactions_manual_category")
-      .on(table.normalizedMerchant, table.categoryId)
-      .where(sql`category_source = 'manual'`),
-  ],
+  (table) => {
+    const { accountId, categoryId, categorySource, date, normalizedMerchant } = table;
+    // The columns after the date make an index covering: a sum over it reads no table row.
+    const amount = [table.amountMinor, table.currency, table.excluded];
+    return [
+      uniqueIndex("transactions_fingerprint").on(accountId, date, table.fingerprint),
+      index("transactions_date").on(date, ...amount),
+      index("transactions_merchant").on(normalizedMerchant, date, ...amount, accountId),
+      index("transactions_category").on(
+        categoryId,
+        date,
+        ...amount,
+        categorySource,
+        normalizedMerchant,
+      ),
+      index("transactions_batch").on(table.batchId, date),
+      index("transactions_currency").on(table.currency),
+      index("transactions_series")
+        .on(table.recurringSeriesId, date)
+        .where(sql`recurring_series_id is not null`),
+      index("transactions_manual_category")
+        .on(normalizedMerchant, categoryId)
+        .where(sql`category_source = 'manual'`),
+    ];
+  },
 );
 
 export type Transaction = typeof transactions.$inferSelect;
