@@ -1,3 +1,4 @@
+import type { IsoDate } from "@/lib/dates/iso-date";
 import type { DateFormat } from "./column-mapping";
 import { parseAmount } from "./parse-amount";
 import { parseDate } from "./parse-date";
@@ -8,6 +9,7 @@ const PLACEHOLDER_PATTERN = /^(?:[-–—]{0,3}|n\/a|null)$/i;
 
 /** Returns whether `cell` is empty or holds a stand-in for "nothing", such as a dash. */
 export function isBlankCell(cell: Cell): boolean {
+  if (cell === "") return true;
   return typeof cell === "string" && cell.length <= 4 && PLACEHOLDER_PATTERN.test(cell);
 }
 
@@ -16,6 +18,11 @@ export function isDateCell(cell: Cell): boolean {
   const text = String(cell);
   if (!/\p{Nd}/u.test(text) || /^\d{6}$/.test(text)) return false;
   return TEXT_DATE_FORMATS.some((format) => parseDate(text, format) !== null);
+}
+
+/** Returns the date that `text` is under each order that fits it. */
+export function listPossibleDates(text: string): IsoDate[] {
+  return TEXT_DATE_FORMATS.flatMap((format) => parseDate(text, format) ?? []);
 }
 
 export function isSerialCell(cell: Cell): boolean {

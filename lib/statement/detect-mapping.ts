@@ -1,18 +1,22 @@
 import { createSubtask, type Task } from "@/lib/tasks/task";
 import type { ColumnMapping } from "./column-mapping";
+import { fitsFile } from "./detection/check-saved-mapping";
 import { createColumnsQuestion } from "./detection/create-questions";
 import { detectColumns } from "./detection/detect-columns";
 import { detectFormats } from "./detection/detect-formats";
-import { createDetectionContext, readSampleEntries } from "./detection/detection-context";
+import { createDetectionContext } from "./detection/detection-context";
 import { resolveHeaderRowIndex } from "./detection/saved-header-row";
 import type { MappingQuestion } from "./mapping-question";
 import type { StatementTable } from "./statement-table";
 
 const FORMAT_FIELDS = ["dateFormat", "decimalSeparator", "spendingSign"] as const;
+const AMOUNT_QUESTION: MappingQuestion = { kind: "columns", unsettledRoles: ["amount"] };
 
 export type DetectionOptions = {
   accountCurrency: string;
   savedMapping?: ColumnMapping;
+  /** Another account may be at another bank, so its mapping lends columns but answers nothing. */
+  isFromOtherAccount?: boolean;
   /** The header row that the user picked, or null for "no header". Omit it to detect the row. */
   headerRowIndex?: number | null;
 };
@@ -27,9 +31,10 @@ export type MappingDetection = {
 /** Works out how to read `table`, and lists what the file leaves for the user to answer. */
 export async function detectMapping(
   table: StatementTable,
-  { accountCurrency, savedMapping, headerRowIndex: pickedIndex }: DetectionOptions,
+  options: DetectionOptions,
   task: Task,
 ): Promise<MappingDetection> {
+  const { accountCurrency, savedMapping, headerRowIndex: pickedIndex } = options;
   const headerRowIndex =
     pickedIndex === undefined ? resolveHeaderRowIndex(table, savedMapping) : pickedIndex;
   const context = createDetectionContext(table, headerRowIndex, accountCurrency);
@@ -45,21 +50,18 @@ export async function detectMapping(
     const directionColumn = savedMapping.directionColumn ?? columns.mapping.directionColumn;
     const statusColumn = savedMapping.statusColumn ?? columns.mapping.statusColumn;
     const savedColumns = { ...savedMapping, headerRowIndex, directionColumn, statusColumn };
-    const saved = await detectFormats(
-      context,
-      savedColumns,
-      savedMapping,
-      createSubtask(task, 0.6, 1),
-    );
-    const countRows = (mapping: ColumnMapping) => readSampleEntries(context, mapping).length;
-    if (countRows(saved.mapping) >= Math.max(1, countRows(detected.mapping) * 0.9)) {
+    const answers = options.isFromOtherAccount ? undefined : savedMapping;
+    const saved = await detectFormats(context, savedColumns, answers, createSubtask(task, 0.6, 1));
+    if (fitsFile(context, saved.mapping, detected.mapping)) {
       const isSavedMappingApplied = FORMAT_FIELDS.every(
         (field) => saved.mapping[field] === savedMapping[field],
       );
-      return { ...saved, isSavedMappingApplied };
+      const questions = saved.isScaleOpen ? [AMOUNT_QUESTION, ...saved.questions] : saved.questions;
+      return { mapping: saved.mapping, questions, isSavedMappingApplied };
     }
   }
-  const columnsQuestion = createColumnsQuestion(detected.mapping, columns.isAmountSettled);
+  const isAmountSettled = columns.isAmountSettled && !detected.isScaleOpen;
+  const columnsQuestion = createColumnsQuestion(detected.mapping, isAmountSettled);
   const questions = columnsQuestion ? [columnsQuestion, ...detected.questions] : detected.questions;
   return { mapping: detected.mapping, questions, isSavedMappingApplied: false };
 }

@@ -12,6 +12,8 @@ import { getCellText, type StatementTable, type TableRow } from "./statement-tab
 import { findHeaderConcepts, hasConcept } from "./vocabulary/header-concepts";
 
 export const HEADER_SEARCH_ROW_COUNT = 120;
+/** Bounds the search in a very wide table; a date and an amount come well before this column. */
+const SCANNED_LABEL_COUNT = 48;
 
 /** Several steps of one import ask for the header row, and a table never changes. */
 const headerRowIndexes = new WeakMap<StatementTable, number | null>();
@@ -53,7 +55,10 @@ function isUpperHeader(upperLabels: string[], labels: string[]): boolean {
 }
 
 function countKnownLabels(labels: string[]): number {
-  return countMatches(labels, (label) => findHeaderConcepts(label).size > 0);
+  return countMatches(
+    labels.slice(0, SCANNED_LABEL_COUNT),
+    (label) => findHeaderConcepts(label).size > 0,
+  );
 }
 
 /** A header may carry one stray figure, such as the account number, if its words are known. */
@@ -65,8 +70,8 @@ function mayBeHeader(row: TableRow | undefined): boolean {
   return figureCount === 1 && !isDateCell(row.cells[0] ?? "") && countKnownLabels(labels) > 3;
 }
 
-function namesDateAndMoney(labels: string[]): boolean {
-  const conceptSets = labels.map(findHeaderConcepts);
+export function namesDateAndMoney(labels: string[]): boolean {
+  const conceptSets = labels.slice(0, SCANNED_LABEL_COUNT).map(findHeaderConcepts);
   const dateIndex = conceptSets.findIndex((concepts) =>
     hasConcept(concepts, "date", "secondaryDate"),
   );

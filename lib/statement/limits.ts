@@ -9,6 +9,9 @@ export const MAX_TABLE_ROW_COUNT = MAX_ROW_COUNT + 1000;
 export const MAX_COLUMN_COUNT = 256;
 export const MAX_LINE_LENGTH = 50_000;
 
+/** papaparse's time is quadratic in the stray quotes of a line. 256 quoted columns need 512. */
+export const MAX_LINE_QUOTE_COUNT = 2000;
+
 /** Counts empty lines too; a spreadsheet can save 1,048,576 of them. */
 export const MAX_LINE_COUNT = 1_100_000;
 

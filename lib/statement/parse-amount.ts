@@ -6,7 +6,7 @@ import type { Cell } from "./statement-table";
 const MAX_MINOR_UNITS = 10 ** 15;
 /** Enough for any currency, and few enough to drop the binary noise of a numeric cell. */
 const NUMERIC_CELL_DECIMALS = 6;
-const INTEGER_PATTERN = /^\d*$/;
+const SEPARATOR_PATTERN = /\D/;
 const GROUPED_INTEGER_PATTERN = /^[1-9]\d{0,2}(?:[.,' ]\d{2,3})*[.,' ]\d{3}$/;
 
 /** Returns the signed amount of `cell` in minor units, or null when it is not an amount. */
@@ -34,13 +34,16 @@ export function toMinorUnits(
   const separatorIndex = digits.indexOf(decimalSeparator);
   const integerPart = separatorIndex < 0 ? digits : digits.slice(0, separatorIndex);
   const fraction = separatorIndex < 0 ? "" : digits.slice(separatorIndex + 1);
-  if (!INTEGER_PATTERN.test(fraction)) return null;
-  const isGrouped = !INTEGER_PATTERN.test(integerPart);
-  // Without a fraction, "12,50" under a decimal point must not become 1250.
-  if (isGrouped && fraction === "" && !GROUPED_INTEGER_PATTERN.test(integerPart)) return null;
-  const integer = isGrouped ? integerPart.replace(/\D/g, "") : integerPart;
-  const truncated = Number(integer + fraction.slice(0, decimals).padEnd(decimals, "0"));
-  const magnitude = truncated + (fraction.charAt(decimals) >= "5" ? 1 : 0);
+  let integer = integerPart;
+  if (SEPARATOR_PATTERN.test(integerPart + fraction)) {
+    if (SEPARATOR_PATTERN.test(fraction)) return null;
+    // Without a fraction, "12,50" under a decimal point must not become 1250.
+    if (fraction === "" && !GROUPED_INTEGER_PATTERN.test(integerPart)) return null;
+    integer = integerPart.replace(/\D/g, "");
+  }
+  const keptFraction =
+    fraction.length === decimals ? fraction : fraction.slice(0, decimals).padEnd(decimals, "0");
+  const magnitude = Number(integer + keptFraction) + ((fraction[decimals] ?? "0") >= "5" ? 1 : 0);
   if (magnitude >= MAX_MINOR_UNITS) return null;
   const isDebit = direction === null ? isNegative : direction === "debit";
   return isDebit && magnitude > 0 ? -magnitude : magnitude;

@@ -1,6 +1,7 @@
 import type { Result } from "@/lib/result";
 import { createSubtask, type Task } from "@/lib/tasks/task";
 import { countFilledCells, isTransactionLike } from "./cell-kinds";
+import { completeYears } from "./complete-years";
 import { decodeText } from "./file/decode-text";
 import { detectFileKind } from "./file/file-kind";
 import { readCsv } from "./file/read-csv";
@@ -28,9 +29,12 @@ export async function readTable(
     ? readWorkbookTable(bytes, fileTask)
     : readTextTable(bytes, fileTask, encoding));
   if (!file.ok) return file;
-  const result = await splitSingleColumn(file.value, createSubtask(task, 0.95, 1));
-  const errorCode = result.ok ? findTableError(result.value) : null;
-  return errorCode ? { ok: false, errorCode } : result;
+  const result = await splitSingleColumn(file.value, createSubtask(task, 0.95, 0.98));
+  if (!result.ok) return result;
+  await task.checkpoint(0.98);
+  const table = await completeYears(result.value, createSubtask(task, 0.98, 1));
+  const errorCode = findTableError(table);
+  return errorCode ? { ok: false, errorCode } : { ok: true, value: table };
 }
 
 async function readWorkbookTable(bytes: Uint8Array, task: Task): Promise<TableResult> {
@@ -49,8 +53,8 @@ async function readTextTable(
   const head = decoded.text.slice(0, BINARY_SAMPLE_LENGTH);
   const isBinary = head.split(/\p{Cc}(?<!\s)/u).length - 1 > head.length * MAX_CONTROL_RATIO;
   if (isBinary) return { ok: false, errorCode: "unsupported_format" };
-  // A second byte order mark would hide the first field's quote. NULs pad fixed-width fields.
-  const text = decoded.text.replace(/^\ufeff+/, "").replaceAll("\0", "");
+  // A second byte order mark would hide the first field's quote.
+  const text = decoded.text.replace(/^\ufeff+/, "");
   const result = await readCsv(text, createSubtask(task, 0.2, 1));
   if (!result.ok) return result;
   return {

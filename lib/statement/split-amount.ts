@@ -4,7 +4,7 @@ import { listCurrencyCodes } from "./vocabulary/currency-names";
 import { type Direction, findDirection } from "./vocabulary/markers";
 
 const MAX_AMOUNT_LENGTH = 48;
-const PLAIN_PATTERN = /^-?\d+(?:[.,]\d+)?$/;
+const PLAIN_PATTERN = /^-?\d(?:[\d.,]*\d)?$/;
 const EXPONENT_PATTERN = /^([-+]?)(\d)([.,])(\d+)e\+?0?([0-8])$/i;
 /** Non-ASCII digits, or a non-ASCII separator between digits. */
 const NON_ASCII_NUMBER_PATTERN = /[\u0660-\u06f9\uff10-\uff19]|\d[^ -~]\d/;

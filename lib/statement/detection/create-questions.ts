@@ -39,7 +39,7 @@ export function createDateOrderQuestion(
   return null;
 }
 
-/** Asks about the first positive amount whose direction nothing in the file gives. */
+/** Asks about the first amount whose direction nothing in the file gives, a positive one if any. */
 export function createSignQuestion(
   context: DetectionContext,
   mapping: ColumnMapping,
@@ -50,19 +50,22 @@ export function createSignQuestion(
     feeColumn: null,
   });
   const knownAmounts = isSignedByBalanceColumn(mapping) ? findAmountsByBalance(entries) : null;
-  const entry = entries.find(
-    ({ amountMinor, lineNumber }) => amountMinor > 0 && !knownAmounts?.has(lineNumber),
-  );
+  const openEntries = entries.filter(({ lineNumber }) => !knownAmounts?.has(lineNumber));
+  const entry =
+    openEntries.find(({ amountMinor }) => amountMinor > 0) ??
+    openEntries.find(({ amountMinor }) => amountMinor < 0);
   if (!entry) return null;
   const { lineNumber, date, description, amountMinor, currency } = entry;
+  const writtenSign = amountMinor > 0 ? "positive" : "negative";
+  const otherSign = amountMinor > 0 ? "negative" : "positive";
   const answers: SignQuestion["answers"] = [
-    { direction: "out", mappingPatch: { spendingSign: "positive" } },
-    { direction: "in", mappingPatch: { spendingSign: "negative" } },
+    { direction: "out", mappingPatch: { spendingSign: writtenSign } },
+    { direction: "in", mappingPatch: { spendingSign: otherSign } },
   ];
   return {
     kind: "sign",
-    example: { lineNumber, date, description, magnitudeMinor: amountMinor, currency },
-    answers: mapping.spendingSign === "positive" ? answers : answers.toReversed(),
+    example: { lineNumber, date, description, magnitudeMinor: Math.abs(amountMinor), currency },
+    answers: mapping.spendingSign === writtenSign ? answers : answers.toReversed(),
   };
 }
 

@@ -6,7 +6,12 @@ import { guessMoneyColumns } from "./guess-money-columns";
 import { listMoneyCandidates } from "./money-candidates";
 import { pickDateColumn } from "./pick-date-column";
 import { pickDescriptionColumns } from "./pick-description-columns";
-import { pickCurrencyColumn, pickDirectionColumn, pickStatusColumn } from "./pick-marker-columns";
+import {
+  marksBalance,
+  pickCurrencyColumn,
+  pickDirectionColumn,
+  pickStatusColumn,
+} from "./pick-marker-columns";
 import { pickMoneyColumns } from "./pick-money-columns";
 import { profileColumns } from "./profile-columns";
 
@@ -44,7 +49,11 @@ export async function detectColumns(
   const withMoney = { ...base, ...(labelledColumns ?? guess?.columns) };
   await task.checkpoint(1);
 
-  const directionColumn = withMoney.amountColumn === null ? null : (direction?.index ?? null);
+  const hasDirection =
+    direction &&
+    withMoney.amountColumn !== null &&
+    !marksBalance(direction, withMoney.balanceColumn);
+  const directionColumn = hasDirection ? direction.index : null;
   const currencyColumn =
     pickCurrencyColumn(profiles, candidates, withMoney, accountCurrency)?.index ?? null;
   const usedColumns = [

@@ -6,6 +6,7 @@ import { getCell } from "../statement-table";
 import type { DetectionContext } from "./detection-context";
 
 const SAMPLE_ROW_COUNT = 1000;
+const MIN_PADDED_AMOUNT_COUNT = 5;
 /** These have minor units on paper, but their statements show whole amounts in thousands. */
 const WHOLE_UNIT_CURRENCIES = new Set(["ARS", "COP", "HUF", "IDR", "IRR", "LBP", "TZS", "UZS"]);
 const AMBIGUOUS_PATTERN = /^[1-9]\d{0,2}([.,])\d{3}$/;
@@ -20,12 +21,15 @@ function findProvenSeparator(digits: string): DecimalSeparator | null {
   return digits.indexOf(last) < lastIndex ? getOther(last) : last;
 }
 
-/** Decides by the amounts in `columns`. `savedSeparator` applies where they prove nothing. */
+/** When `isSettled` is false, `separator` is only the one to preselect. */
+type SeparatorDetection = { separator: DecimalSeparator; isSettled: boolean };
+
+/** Decides by the amounts in `columns`. `savedSeparator` applies where they leave it open. */
 export function detectDecimalSeparator(
   context: DetectionContext,
   columns: (number | null)[],
   savedSeparator?: DecimalSeparator,
-): DecimalSeparator {
+): SeparatorDetection {
   const digitTexts = context.dataRows
     .slice(0, SAMPLE_ROW_COUNT)
     .flatMap((row) => columns.map((column) => getCell(row, column)))
@@ -33,25 +37,35 @@ export function detectDecimalSeparator(
   const votes = digitTexts.map(findProvenSeparator);
   const pointCount = countMatches(votes, (vote) => vote === ".");
   const commaCount = countMatches(votes, (vote) => vote === ",");
-  if (pointCount !== commaCount) return pointCount > commaCount ? "." : ",";
-  return savedSeparator ?? chooseForThreeDigitGroups(context, digitTexts);
+  if (pointCount !== commaCount) {
+    return { separator: pointCount > commaCount ? "." : ",", isSettled: true };
+  }
+  return detectFromThreeDigitGroups(context, digitTexts, savedSeparator);
 }
 
-/** "1.250" is a thousands group unless the currency, or padding on every amount, says otherwise. */
-function chooseForThreeDigitGroups(
-  context: DetectionContext,
+/** "1.250" has a thousands separator, unless the currency has three decimals or may be padded. */
+function detectFromThreeDigitGroups(
+  { accountCurrency, table }: DetectionContext,
   digitTexts: string[],
-): DecimalSeparator {
-  const { accountCurrency, table } = context;
-  const usualSeparator = table.delimiter === ";" ? "," : ".";
+  savedSeparator?: DecimalSeparator,
+): SeparatorDetection {
+  const usualSeparator = table.delimiter === ";" && accountCurrency !== "CHF" ? "," : ".";
   const example = digitTexts.find((digits) => AMBIGUOUS_PATTERN.test(digits));
-  if (example === undefined) return usualSeparator;
-  const separator = example.includes(".") ? "." : ",";
+  if (!example) return { separator: savedSeparator ?? usualSeparator, isSettled: true };
+  const written = example.includes(".") ? "." : ",";
   const decimals = getCurrencyDecimals(accountCurrency);
-  const isPadded =
+  const mayBePadded =
     decimals > 0 &&
-    separator === usualSeparator &&
     !WHOLE_UNIT_CURRENCIES.has(accountCurrency) &&
     digitTexts.every((digits) => AMBIGUOUS_PATTERN.test(digits) && digits.endsWith("0"));
-  return decimals === 3 || isPadded ? separator : getOther(separator);
+  if (decimals !== 3 && !mayBePadded) return { separator: getOther(written), isSettled: true };
+  if (savedSeparator) return { separator: savedSeparator, isSettled: true };
+  const isUsual = written === usualSeparator;
+  if (decimals === 3) return { separator: written, isSettled: isUsual };
+  // Many different amounts are rarely all round thousands, but a rent and a salary may be.
+  const isVaried = new Set(digitTexts).size >= MIN_PADDED_AMOUNT_COUNT;
+  if (isVaried) return { separator: written, isSettled: isUsual };
+  // A comma or a semicolon between fields suggests the decimal separator; a tab suggests none.
+  const isSuggested = table.delimiter === "," || table.delimiter === ";";
+  return { separator: usualSeparator, isSettled: isSuggested && !isUsual };
 }

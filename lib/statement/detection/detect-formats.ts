@@ -11,9 +11,14 @@ import { createDateOrderQuestion, createSignQuestion } from "./create-questions"
 import { findDateFormats } from "./detect-date-format";
 import { detectDecimalSeparator } from "./detect-decimal-separator";
 import { detectSign } from "./detect-sign";
-import { type DetectionContext, readSampleEntries } from "./detection-context";
+import { type DetectionContext, hasLabel, readSampleEntries } from "./detection-context";
 
-type FormatDetection = { mapping: ColumnMapping; questions: MappingQuestion[] };
+type FormatDetection = {
+  mapping: ColumnMapping;
+  questions: MappingQuestion[];
+  /** Whether an amount such as "1.250" may be read a thousand times too large or too small. */
+  isScaleOpen: boolean;
+};
 
 /**
  * Settles the date format, decimal separator, sign and fee of `columns`. Evidence in the file
@@ -29,7 +34,7 @@ export async function detectFormats(
   const savedFormat = dateFormats.find((format) => format === savedMapping?.dateFormat);
   const dateFormat = savedFormat ?? preselectDateFormat(dateFormats, context.accountCurrency);
   const moneyColumns = [...listMoneyColumns(columns), columns.balanceColumn, columns.feeColumn];
-  const decimalSeparator = detectDecimalSeparator(
+  const { separator: decimalSeparator, isSettled: isSeparatorSettled } = detectDecimalSeparator(
     context,
     moneyColumns,
     savedMapping?.decimalSeparator,
@@ -43,7 +48,11 @@ export async function detectFormats(
     isDateOpen ? createDateOrderQuestion(context, mapping, dateFormats) : null,
     sign.isOpen ? createSignQuestion(context, mapping) : null,
   ];
-  return { mapping, questions: questions.filter((question) => question !== null) };
+  return {
+    mapping,
+    questions: questions.filter((question) => question !== null),
+    isScaleOpen: !isSeparatorSettled,
+  };
 }
 
 /** The year comes first among rival formats only where it gives the shorter period. */
@@ -72,11 +81,13 @@ function resolveSign(
   return { mapping: { ...mapping, isSignAnswered: true }, isOpen: true };
 }
 
-/** Some banks show a fee that the amount already includes; the balance then fits without it. */
+/** The amount includes its fee when the balance fits better without it, and in a broker's trades. */
 function dropIncludedFee(context: DetectionContext, mapping: ColumnMapping): ColumnMapping {
-  if (mapping.feeColumn === null || mapping.balanceColumn === null) return mapping;
+  if (mapping.feeColumn === null) return mapping;
   const withoutFee = { ...mapping, feeColumn: null };
   const countBalanceMatches = (trial: ColumnMapping) =>
     measureBalanceFit(readSampleEntries(context, trial)).matchCount;
-  return countBalanceMatches(withoutFee) > countBalanceMatches(mapping) ? withoutFee : mapping;
+  const matchGain = countBalanceMatches(withoutFee) - countBalanceMatches(mapping);
+  const isIncluded = matchGain === 0 ? hasLabel(context, "security") : matchGain > 0;
+  return isIncluded ? withoutFee : mapping;
 }

@@ -1,10 +1,12 @@
 import { type ColumnMapping, isSignedByBalanceColumn } from "../column-mapping";
 import { isConvincingFit, measureBalanceFit } from "../rows/check-balance";
+import { marksOnlyCredits } from "../rows/money-terms";
 import { isSignedByBalance } from "../rows/sign-by-balance";
 import { countMatches, getMatchRatio } from "../scoring";
 import { getCellText } from "../statement-table";
 import type { DetectionContext } from "./detection-context";
 import {
+  areNegativesBillPayments,
   countIncomeRows,
   isPositive,
   looksLikeBankAccount,
@@ -106,8 +108,15 @@ function detectByContent(context: DetectionContext, entries: WrittenEntry[]): Si
   const positiveCount = countMatches(entries, isPositive);
   const negativeCount = entries.length - positiveCount;
   const plusCount = countMatches(entries, ({ amountText }) => amountText.includes("+"));
+  if (areNegativesBillPayments(entries)) return { spendingSign: "positive", isSettled: false };
   if (negativeCount > positiveCount || plusCount === positiveCount) return SETTLED_NEGATIVE;
-  if (negativeCount === 0) return { spendingSign: "positive", isSettled: false };
+  if (marksOnlyCredits(entries.map(({ amountText }) => amountText))) {
+    return { spendingSign: "positive", isSettled: true };
+  }
+  if (negativeCount === 0) {
+    const isOnlyIncome = countIncomeRows(entries) === positiveCount;
+    return { spendingSign: isOnlyIncome ? "negative" : "positive", isSettled: false };
+  }
   if (looksLikeBankAccount(context, entries)) return SETTLED_NEGATIVE;
   if (looksLikeCard(context, entries)) return { spendingSign: "positive", isSettled: false };
   if (negativeCount === positiveCount) return SETTLED_NEGATIVE;

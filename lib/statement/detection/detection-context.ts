@@ -2,6 +2,8 @@ import type { ColumnMapping } from "../column-mapping";
 import { getDataRows, getHeaderLabels } from "../header-row";
 import { createRowReader, type RowEntry } from "../rows/read-row";
 import type { StatementTable, TableRow } from "../statement-table";
+import { findHeaderConcepts } from "../vocabulary/header-concepts";
+import type { HeaderConcept } from "../vocabulary/languages";
 
 const SAMPLE_ROW_COUNT = 150;
 
@@ -25,6 +27,10 @@ export function createDetectionContext(
   const labels = getHeaderLabels(table, headerRowIndex);
   const leadingRows = dataRows.slice(0, SAMPLE_ROW_COUNT);
   return { table, accountCurrency, headerRowIndex, labels, dataRows, leadingRows };
+}
+
+export function hasLabel({ labels }: DetectionContext, concept: HeaderConcept): boolean {
+  return labels.some((label) => findHeaderConcepts(label).has(concept));
 }
 
 /** Returns the leading rows that `mapping` reads as dated amounts. */

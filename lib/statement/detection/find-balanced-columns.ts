@@ -21,7 +21,7 @@ export function findBalancedColumns(
   candidates: ColumnProfile[],
 ): MoneyColumns | undefined {
   const sampleContext = { ...context, leadingRows: context.leadingRows.slice(0, SAMPLE_ROW_COUNT) };
-  const decimalSeparator = detectDecimalSeparator(
+  const { separator: decimalSeparator } = detectDecimalSeparator(
     context,
     candidates.map(({ index }) => index),
   );

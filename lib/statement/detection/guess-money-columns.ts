@@ -10,7 +10,7 @@ import type { ColumnProfile } from "./profile-columns";
 
 const MAX_CANDIDATE_COUNT = 6;
 const IDENTIFIER_PATTERN = /^'?(?:0\d+|\d{10,})'?$/;
-const DIGITS_PATTERN = /^'?\d+'?$/;
+const DIGITS_PATTERN = /^'?\p{Nd}+'?$/u;
 
 type MoneyGuess = { columns: MoneyColumns; isSettled: boolean };
 

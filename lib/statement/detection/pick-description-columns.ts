@@ -7,6 +7,9 @@ import { findDirection } from "../vocabulary/markers";
 import { type ColumnProfile, getDistinctRatio, isConstant } from "./profile-columns";
 
 const MAX_COLUMN_COUNT = 4;
+/** Longer than a code or a flag such as "false". */
+const MIN_NAME_LENGTH = 6;
+const MIN_DISTINCT_RATIO = 0.3;
 const MIN_ORDERED_ROW_COUNT = 10;
 const MAX_SCORED_LETTER_COUNT = 24;
 /** A word without digits in it; the letters of "TRX20250417AB" do not count. */
@@ -31,10 +34,9 @@ function getTextRole({ concepts }: ColumnProfile): TextRole | null {
 
 /** Scores how much a column reads like descriptions: full, varied and made of words. */
 function scoreText(profile: ColumnProfile): number {
-  const letterCount = sumBy(profile.values, (cell) => {
-    const words = String(cell).slice(0, 100).match(WORD_PATTERN) ?? [];
-    return Math.min(MAX_SCORED_LETTER_COUNT, words.join("").length);
-  });
+  const letterCount = sumBy(profile.values, (cell) =>
+    Math.min(MAX_SCORED_LETTER_COUNT, listWords(cell).join("").length),
+  );
   return (letterCount / (profile.cells.length || 1)) * getDistinctRatio(profile);
 }
 
@@ -64,13 +66,12 @@ export function pickDescriptionColumns(profiles: ColumnProfile[]): DescriptionCo
   const parties = explicitParties.length > 0 ? counterparties.slice(0, 2) : names.slice(0, 1);
   const columns = [...parties, ...memos].slice(0, MAX_COLUMN_COUNT);
   const labelled = hasBothParties ? [payer, payee, ...columns] : columns;
-  const guessed = coversMostRows(labelled)
-    ? []
-    : guessColumns(dropDirectionColumns(texts.filter((text) => !labelled.includes(text))));
+  const others = dropDirectionColumns(texts.filter((text) => !labelled.includes(text)));
+  const guessed = coversMostRows(labelled) ? [] : guessColumns(others);
+  const extras = others.filter((other) => !guessed.includes(other) && mayNameCounterparty(other));
+  const ordered = [...parties, ...guessed, ...columns.slice(parties.length), ...extras];
   return {
-    descriptionColumns: [...parties, ...guessed, ...columns.slice(parties.length)].map(
-      ({ index }) => index,
-    ),
+    descriptionColumns: ordered.slice(0, MAX_COLUMN_COUNT + 1).map(({ index }) => index),
     payerColumn: hasBothParties ? payer.index : null,
     payeeColumn: hasBothParties ? payee.index : null,
   };
@@ -91,6 +92,24 @@ function holdsIdentifiers({ values }: ColumnProfile): boolean {
 
 function pickNamed(profiles: ColumnProfile[]): ColumnProfile | undefined {
   return profiles.find(({ concepts }) => concepts.has("name")) ?? profiles[0];
+}
+
+/** Banks put a merchant's name under "Reference", or under a heading that is unknown or blank. */
+function mayNameCounterparty(profile: ColumnProfile): boolean {
+  const { concepts, values } = profile;
+  const isOpen = concepts.size === 0 || (concepts.has("reference") && !concepts.has("unrelated"));
+  const isVaried = values.length === 1 || new Set(values).size > 1;
+  return (
+    isOpen &&
+    isVaried &&
+    getDistinctRatio(profile) > MIN_DISTINCT_RATIO &&
+    getMatchRatio(values, (cell) => listWords(cell).length > 0) > 0.5 &&
+    values.some((cell) => listWords(cell).join("").length >= MIN_NAME_LENGTH)
+  );
+}
+
+function listWords(cell: Cell): string[] {
+  return String(cell).slice(0, 100).match(WORD_PATTERN) ?? [];
 }
 
 function coversMostRows(columns: ColumnProfile[]): boolean {

@@ -4,8 +4,8 @@ import { findBest, getMatchRatio } from "../scoring";
 import type { Cell } from "../statement-table";
 import { findLabelCurrency, listCurrencyCodes } from "../vocabulary/currency-names";
 import { hasConcept } from "../vocabulary/header-concepts";
-import { createDirectionReader, findStatus } from "../vocabulary/markers";
-import type { ColumnProfile } from "./profile-columns";
+import { createDirectionReader, findDirection, findStatus } from "../vocabulary/markers";
+import { type ColumnProfile, isConstant } from "./profile-columns";
 
 const MAX_STATUS_WORD_COUNT = 3;
 
@@ -51,6 +51,17 @@ export function pickDirectionColumn(profiles: ColumnProfile[]): ColumnProfile | 
   return candidates.find(({ concepts }) => concepts.has("direction")) ?? candidates[0];
 }
 
+/** A "Dr / Cr" column that follows the balance and always says "CR" describes the balance. */
+export function marksBalance(direction: ColumnProfile, balanceColumn: number | null): boolean {
+  const { index, label, concepts, values } = direction;
+  const isCredit = (cell: Cell) => findDirection(String(cell)) === "credit";
+  return (
+    index - 1 === balanceColumn &&
+    (label === "" || concepts.has("direction")) &&
+    values.every(isCredit)
+  );
+}
+
 /** Returns the column whose values say "pending" or "completed", or that is headed so. */
 export function pickStatusColumn(profiles: ColumnProfile[]): ColumnProfile | undefined {
   const isStatus = (text: string) =>
@@ -79,6 +90,14 @@ export function pickCurrencyColumn(
     (profile) =>
       mapped.includes(profile) || hasConcept(profile.concepts, "amount", "original", "billed"),
   );
+  // Where the file tells billed from original amounts, its only currency column is the original's.
+  const mayDescribeOriginal = (profile: ColumnProfile) =>
+    amounts.some(({ concepts }) => hasConcept(concepts, "billed", "original")) &&
+    !isConstant(profile) &&
+    !profiles.some(
+      (other) =>
+        other !== profile && other.concepts.has("currency") && !moneyProfiles.includes(other),
+    );
   const candidates = profiles.filter((profile) => {
     const isLabelled = hasConcept(profile.concepts, "currency", "billed");
     const isCurrency = (text: string) =>
@@ -91,9 +110,11 @@ export function pickCurrencyColumn(
     )
       return false;
     if (!isLabelled && (profile.concepts.size > 0 || profile.fillRatio < 0.9)) return false;
+    if (profile.concepts.has("billed")) return true;
     // A currency follows its amount more often than it leads it.
+    if (mapped.some(({ index }) => profile.index === index + 1)) return true;
     const nearest = findBest(amounts, ({ index }) => -Math.abs(profile.index - index - 0.25));
-    return profile.concepts.has("billed") || mapped.some((amount) => amount === nearest);
+    return mapped.some((amount) => amount === nearest) && !mayDescribeOriginal(profile);
   });
   return findBest(candidates, ({ concepts, fillRatio, index }) => {
     const distance = Math.abs(index - (mapped[0]?.index ?? 0));

@@ -111,7 +111,11 @@ function completePair(
     const role = getMoneyRole(profile);
     if (role === "eitherSide" && (side.values.length === 0 || profile.values.length === 0))
       return true;
-    const isOpen = role === "eitherSide" || role === "amount" || profile.concepts.size === 0;
+    const isOpen =
+      role === "eitherSide" ||
+      role === "amount" ||
+      profile.concepts.size === 0 ||
+      (role === null && hasConcept(profile.concepts, "debit", "credit"));
     return isOpen && Math.abs(profile.index - side.index) === 1 && areExclusive(side, profile);
   });
   return [debit ?? otherSide, credit ?? otherSide];

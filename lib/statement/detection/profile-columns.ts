@@ -1,4 +1,4 @@
-import { memoize } from "@/lib/collections";
+import { groupBy, memoize } from "@/lib/collections";
 import { forEachChunk, type Task } from "@/lib/tasks/task";
 import {
   isBlankCell,
@@ -7,10 +7,11 @@ import {
   isTransactionLike,
   parseAnyAmount,
 } from "../cell-kinds";
-import { getMatchRatio } from "../scoring";
+import { findBest, getMatchRatio } from "../scoring";
 import { type Cell, getCell, type TableRow } from "../statement-table";
 import { findHeaderConcepts } from "../vocabulary/header-concepts";
 import type { HeaderConcept } from "../vocabulary/languages";
+import { findSummaryReason } from "../vocabulary/summary-phrases";
 import type { DetectionContext } from "./detection-context";
 
 const MIN_VALUE_COUNT = 3;
@@ -67,7 +68,11 @@ export async function profileColumns(
 
 /** Takes the leading transactions, and later ones that fill a column which those leave empty. */
 async function sampleRows(context: DetectionContext, task: Task): Promise<TableRow[]> {
-  const rows = context.leadingRows.filter(isTransactionLike);
+  const isSummary = memoize((cell: Cell) => findSummaryReason(String(cell)) !== null);
+  const datedRows = context.leadingRows.filter(isTransactionLike);
+  const otherRows = datedRows.filter(({ cells }) => !cells.some(isSummary));
+  const rows = dropMisplacedDates(otherRows.length > 0 ? otherRows : datedRows);
+  await task.checkpoint(0);
   if (rows.length === 0) return context.leadingRows;
   const missingCounts = (rows[0]?.cells ?? []).map(
     (_, index) => MIN_VALUE_COUNT - rows.filter((row) => getCell(row, index) !== "").length,
@@ -91,6 +96,13 @@ async function sampleRows(context: DetectionContext, task: Task): Promise<TableR
     SCAN_CHUNK_SIZE,
   );
   return rows;
+}
+
+/** A title or summary line can hold a date and an amount, but in other columns than the table. */
+function dropMisplacedDates(rows: TableRow[]): TableRow[] {
+  const groups = groupBy(rows, ({ cells }) => cells.findIndex(isDateCell));
+  const [usualIndex = -1] = findBest([...groups].toReversed(), ([, group]) => group.length) ?? [];
+  return usualIndex < 0 ? rows : rows.filter((row) => isDateCell(getCell(row, usualIndex)));
 }
 
 /** Merged cells can leave a heading over an empty column, beside values that have no heading. */

@@ -1,12 +1,10 @@
 import type { ColumnMapping } from "../column-mapping";
 import type { RowEntry } from "../rows/read-row";
-import { countMatches } from "../scoring";
+import { countMatches, getMatchRatio } from "../scoring";
 import { splitAmount } from "../split-amount";
 import { getCellText } from "../statement-table";
-import { findHeaderConcepts } from "../vocabulary/header-concepts";
-import type { HeaderConcept } from "../vocabulary/languages";
 import { createDirectionReader, type Direction, findMarkers } from "../vocabulary/markers";
-import { type DetectionContext, readSampleEntries } from "./detection-context";
+import { type DetectionContext, hasLabel, readSampleEntries } from "./detection-context";
 
 /** One "Hotel deposit" among dozens of positive card charges is not income. */
 const MAX_POSITIVE_ROWS_PER_INCOME_ROW = 5;
@@ -45,15 +43,18 @@ export function readWrittenEntries(
   });
 }
 
-function hasLabel({ labels }: DetectionContext, concept: HeaderConcept): boolean {
-  return labels.some((label) => findHeaderConcepts(label).has(concept));
-}
-
 /** Returns whether a negative row reads like the payment of a card's bill. */
 function hasCardPayment(entries: RowEntry[]): boolean {
   return entries.some(
     (entry) => !isPositive(entry) && findMarkers(entry.description).has("cardPayment"),
   );
+}
+
+/** A card can have more credits than charges in a short period; its issuer then thanks the holder. */
+export function areNegativesBillPayments(entries: RowEntry[]): boolean {
+  const negatives = entries.filter((entry) => !isPositive(entry));
+  const isReceipt = ({ description }: RowEntry) => findMarkers(description).has("paymentReceipt");
+  return getMatchRatio(negatives, isReceipt) >= 0.5;
 }
 
 export function looksLikeCard(context: DetectionContext, entries: RowEntry[]): boolean {

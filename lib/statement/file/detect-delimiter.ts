@@ -2,22 +2,24 @@ import { groupBy } from "@/lib/collections";
 import { hasDateAndAmount } from "../cell-kinds";
 import { MAX_COLUMN_COUNT } from "../limits";
 import { countMatches, findBest } from "../scoring";
-import { splitRecord } from "./split-record";
+import { splitRecord, takeLines } from "./split-record";
 
-const DELIMITERS = [";", "\t", ",", "|"];
+const DELIMITERS = [";", "\t", ",", "~|~", "|", "~"];
 const SAMPLE_LINE_COUNT = 120;
-const SAMPLE_LINE_LENGTH = 5000;
+const SAMPLE_LENGTH = 16 * 1024;
+const SAMPLE_LINE_LENGTH = 2000;
 
 /**
  * Picks the delimiter that yields the most records with a date and an amount; title lines and
  * decimal commas defeat a count of characters. The most regular table breaks a tie.
  */
 export function detectDelimiter(lines: string[]): string {
-  const sample = lines
+  const leadingLines = lines
     .slice(0, SAMPLE_LINE_COUNT * 4)
     .filter(Boolean)
     .slice(0, SAMPLE_LINE_COUNT)
     .map((line) => line.slice(0, SAMPLE_LINE_LENGTH));
+  const sample = takeLines(leadingLines, 0, SAMPLE_LENGTH);
   const candidates = DELIMITERS.filter((delimiter) =>
     sample.some((line) => line.includes(delimiter)),
   );

@@ -1,4 +1,5 @@
 import Papa from "papaparse";
+import { MAX_LINE_LENGTH } from "../limits";
 
 type CsvRecord = { fields: string[]; lineCount: number };
 
@@ -9,10 +10,30 @@ function parseCsv(text: string, delimiter: string): Papa.ParseResult<string[]> {
   return Papa.parse<string[]>(text, { delimiter, newline: "\n" });
 }
 
-/** Parses `lines` at once. Returns null unless each line is exactly one well-formed record. */
-export function splitSingleLineRecords(lines: string[], delimiter: string): string[][] | null {
-  const { data, errors } = parseCsv(lines.join("\n"), delimiter);
-  return errors.length === 0 && data.length === lines.length ? data : null;
+/** Takes lines from `startIndex` until they hold `length` characters, line endings included. */
+export function takeLines(lines: string[], startIndex: number, length: number): string[] {
+  let endIndex = startIndex;
+  for (let takenLength = 0; takenLength < length && endIndex < lines.length; endIndex += 1) {
+    takenLength += (lines[endIndex]?.length ?? 0) + 1;
+  }
+  return lines.slice(startIndex, endIndex);
+}
+
+/** Returns the fields of each line, or null for a line that may not be one well-formed record. */
+export function splitSingleLineRecords(lines: string[], delimiter: string): (string[] | null)[] {
+  const records = lines.map((line) => splitUniformLine(line, delimiter));
+  const otherLines = lines.filter((_, index) => records[index] === null);
+  const { data, errors } = parseCsv(otherLines.join("\n"), delimiter);
+  if (errors.length > 0 || data.length !== otherLines.length) return records;
+  return records.map((fields) => fields ?? data.shift() ?? null);
+}
+
+/** Splits a line with no field or every field quoted, several times faster than papaparse. */
+function splitUniformLine(line: string, delimiter: string): string[] | null {
+  if (!line.includes(QUOTE)) return line.split(delimiter);
+  if (line.length < 2 || line[0] !== QUOTE || !line.endsWith(QUOTE)) return null;
+  const fields = line.slice(1, -1).split(QUOTE + delimiter + QUOTE);
+  return fields.join("").includes(QUOTE) ? null : fields;
 }
 
 /**
@@ -39,8 +60,11 @@ function hasOddQuoteCount(text: string): boolean {
 /** Returns the index of the text that closes a quote left open at `startIndex`, or `startIndex`. */
 function findClosingIndex(texts: string[], startIndex: number): number {
   if (!hasOddQuoteCount(texts[startIndex] ?? "")) return startIndex;
-  for (let index = startIndex + 1; index < texts.length; index += 1) {
-    if (hasOddQuoteCount(texts[index] ?? "")) return index;
+  let length = 0;
+  for (let index = startIndex + 1; index < texts.length && length < MAX_LINE_LENGTH; index += 1) {
+    const text = texts[index] ?? "";
+    if (hasOddQuoteCount(text)) return index;
+    length += text.length + 1;
   }
   return startIndex;
 }

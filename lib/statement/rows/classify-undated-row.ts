@@ -1,3 +1,4 @@
+import type { IsoDate } from "@/lib/dates/iso-date";
 import type { ColumnMapping } from "../column-mapping";
 import type { RowErrorReason, SkipReason } from "../parsed-statement";
 import { getCellText, type TableRow } from "../statement-table";
@@ -13,17 +14,19 @@ const DATE_ATTEMPT_PATTERN = /^\d|^.{0,12}\d$/;
 
 const DECIMAL_AMOUNT_PATTERN = /^-?(?:[\d,]+\.|[\d.]+,)\d\d$/;
 
-/** Decides whether a row without a readable date is a broken transaction or no transaction. */
+/**
+ * Decides whether a row without a readable date is a broken transaction or no transaction.
+ * Returns `impliedDate` for a transaction that lacks nothing but its date.
+ */
 export function classifyUndatedRow(
   row: TableRow,
   mapping: ColumnMapping,
   money: RowMoney | RowErrorReason,
-  headerText: string,
-): Rejection {
+  impliedDate: IsoDate | null,
+): IsoDate | Rejection {
   const dateText = getCellText(row, mapping.dateColumn);
   const texts = row.cells.map(String).filter((text) => /\p{L}/u.test(text));
   const hasMoneyCell = money !== "missing_amount";
-  if (row.cells.filter(Boolean).join() === headerText) return { skipReason: "repeated_header" };
   const status = findStatus(dateText);
   if (status && status !== "completed" && hasMoneyCell) return { skipReason: status };
   const exactReason = texts.map(findSummaryReason).find(Boolean);
@@ -33,12 +36,15 @@ export function classifyUndatedRow(
     return { skipReason: "total_line" };
   if (hasMoneyCell && DATE_ATTEMPT_PATTERN.test(dateText)) return { errorReason: "invalid_date" };
   const looseReason = findSummaryWord(texts[0] ?? "");
+  // Where transactions routinely have no date, "Total Fitness" may be one.
+  if (looseReason && hasMoneyCell && impliedDate) return { errorReason: "missing_date" };
   if (looseReason && (hasMoneyCell || dateText !== "")) return { skipReason: looseReason };
   if (typeof money === "string") {
     return { skipReason: isContinuation(row, mapping) ? "continuation" : "note" };
   }
   if (dateText !== "") return { errorReason: "invalid_date" };
-  return texts.length === 0 ? { skipReason: "total_line" } : { errorReason: "missing_date" };
+  if (texts.length === 0) return { skipReason: "total_line" };
+  return impliedDate ?? { errorReason: "missing_date" };
 }
 
 /** Without a date, one word is enough: "Total for card 1234" is not the fuel station. */

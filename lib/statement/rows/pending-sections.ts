@@ -1,26 +1,27 @@
 import { countFilledCells, isLabelRow } from "../cell-kinds";
-import { getCellText, type StatementTable } from "../statement-table";
+import { getCellText, type StatementTable, type TableRow } from "../statement-table";
 import { findStatus } from "../vocabulary/markers";
 
 /** A title has at most three words and no figure. */
 const TITLE_PATTERN = /^[^\s\d]+(?: [^\s\d]+){0,2}$/;
 
 /**
- * Returns a test for lines in a table titled "Pending transactions" or the like. The title counts
+ * Returns the lines of a table titled "Pending transactions" or the like. The title counts
  * only in a file of several tables, since a lone one may be a remark about the whole statement.
  */
-export function createPendingSectionTest({
-  rows,
-}: StatementTable): (lineNumber: number) => boolean {
-  const titles = rows.filter((row, index) => {
-    const isTitle = getCellText(row, 1) === "" && TITLE_PATTERN.test(getCellText(row, 0));
-    return isTitle && countFilledCells(row) === 1 && isLabelRow(rows[index + 1]);
+export function findPendingLineNumbers({ rows }: StatementTable): Set<number> {
+  const pendingLineNumbers = new Set<number>();
+  let titleCount = 0;
+  let isPending = false;
+  rows.forEach((row, index) => {
+    if (isTitle(row) && isLabelRow(rows[index + 1])) {
+      titleCount += 1;
+      isPending = findStatus(getCellText(row, 0)) === "pending";
+    } else if (isPending) pendingLineNumbers.add(row.lineNumber);
   });
-  const sections = titles.flatMap((title, index) => {
-    const isPending = titles.length > 1 && findStatus(getCellText(title, 0)) === "pending";
-    return isPending
-      ? [{ start: title.lineNumber, end: titles[index + 1]?.lineNumber ?? Infinity }]
-      : [];
-  });
-  return (lineNumber) => sections.some(({ start, end }) => lineNumber > start && lineNumber < end);
+  return titleCount > 1 ? pendingLineNumbers : new Set();
+}
+
+function isTitle(row: TableRow): boolean {
+  return !row.cells[1] && TITLE_PATTERN.test(getCellText(row, 0)) && countFilledCells(row) === 1;
 }

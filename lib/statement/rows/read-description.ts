@@ -12,17 +12,24 @@ function normalizeWhitespace(run: string): string {
   return run.length > 1 || run === "\n" || run === "\t" ? "  " : " ";
 }
 
+/** The two tests are much cheaper than the replacement, which few descriptions need. */
+function cleanPart(text: string): string {
+  const isRegular = !text.includes("   ") && !/[^\S ]/.test(text);
+  return isRegular ? text : text.replace(IRREGULAR_WHITESPACE_PATTERN, normalizeWhitespace);
+}
+
+function containsText(text: string, part: string): boolean {
+  return part.length <= text.length && text.toLowerCase().includes(part.toLowerCase());
+}
+
 /** Joins `parts`, leaving out blanks and any part that the text so far already holds. */
 export function joinDescription(parts: string[]): string {
   let description = "";
   for (const part of parts) {
     if (isBlankCell(part)) continue;
-    const text = part
-      .slice(0, MAX_DESCRIPTION_LENGTH)
-      .replace(IRREGULAR_WHITESPACE_PATTERN, normalizeWhitespace);
+    const text = cleanPart(part.slice(0, MAX_DESCRIPTION_LENGTH));
     if (description === "") description = text;
-    else if (!description.toLowerCase().includes(text.toLowerCase()))
-      description += PART_SEPARATOR + text;
+    else if (!containsText(description, text)) description += PART_SEPARATOR + text;
   }
   return description.slice(0, MAX_DESCRIPTION_LENGTH);
 }

@@ -4,25 +4,23 @@ import type { ColumnMapping } from "../column-mapping";
 import { getDateText } from "../date-text";
 import { getDataRows, getHeaderLabels } from "../header-row";
 import { parseDate } from "../parse-date";
-import type { SkipReason } from "../parsed-statement";
-import { getCellText, type StatementTable, type TableRow } from "../statement-table";
-import { findHeaderConcepts } from "../vocabulary/header-concepts";
-import { findStatus } from "../vocabulary/markers";
-import {
-  findSummaryReason,
-  isSummaryPrefix,
-  SUMMARY_PREFIX_LENGTH,
-} from "../vocabulary/summary-phrases";
+import type { StatementTable, TableRow } from "../statement-table";
+import { findHeaderConcepts, hasConcept } from "../vocabulary/header-concepts";
 import { classifyUndatedRow, type Rejection } from "./classify-undated-row";
-import { createPendingSectionTest } from "./pending-sections";
+import { hasImpliedDates } from "./implied-dates";
 import { readDescription } from "./read-description";
 import { createMoneyReader, type RowMoney } from "./read-money";
 import { createRowAligner } from "./row-alignment";
+import { findSectionColumns, reorderCells, type SectionColumns } from "./section-columns";
+import { createStatusReader, createSummaryReader } from "./skip-reasons";
 import { findDeclaredCurrency } from "./statement-currency";
 
 export type RowEntry = RowMoney & { lineNumber: number; date: IsoDate; description: string };
 
-/** Returns a function that reads one table row as a dated amount, or says why it is not one. */
+/**
+ * Returns a function that reads one table row as a dated amount, or says why it is not one. Pass it
+ * rows in file order: a row can depend on the date or on a later header above it.
+ */
 export function createRowReader(
   table: StatementTable,
   mapping: ColumnMapping,
@@ -33,8 +31,6 @@ export function createRowReader(
   const headerText = table.rows[mapping.headerRowIndex ?? -1]?.cells.filter(Boolean).join() ?? "";
   const labels = getHeaderLabels(table, mapping.headerRowIndex);
   const typeColumn = findTypeColumn(labels);
-  // Some banks put an amount that is only reserved in a column of its own.
-  const holdColumn = labels.findIndex((label) => findStatus(label) === "pending");
   const readMoney = createMoneyReader(mapping, {
     accountCurrency,
     defaultCurrency,
@@ -44,25 +40,42 @@ export function createRowReader(
   const readDate = memoize((text: string) =>
     parseDate(text, mapping.dateFormat, table.serialEpoch),
   );
-  const readStatus = memoize(findStatus);
-  const readSummaryReason = createSummaryReader(mapping, typeColumn);
+  const readStatus = createStatusReader(table, mapping, labels);
+  const readSummaryReason = createSummaryReader(mapping, typeColumn, dataRows);
   const alignRow = createRowAligner(table, mapping, dataRows);
-  const isInPendingSection = createPendingSectionTest(table);
+  let areDatesImplied: boolean | undefined;
+  let previousDate: IsoDate | null = null;
+  let sectionColumns: SectionColumns | null = null;
+
+  /** Returns whether `row` is a header, and reads the rows below it in its order of columns. */
+  function enterSection(row: TableRow): boolean {
+    const isRepeat = row.cells.filter(Boolean).join() === headerText;
+    const columns = isRepeat ? null : findSectionColumns(labels, row);
+    if (isRepeat || columns) sectionColumns = columns;
+    return isRepeat || columns !== null;
+  }
+
+  function findImpliedDate(dateText: string): IsoDate | null {
+    if (dateText !== "") return null;
+    areDatesImplied ??= hasImpliedDates(dataRows, mapping, readMoney);
+    return areDatesImplied ? previousDate : null;
+  }
 
   return (tableRow) => {
-    const alignedRow = alignRow(tableRow);
+    const alignedRow = sectionColumns ? reorderCells(tableRow, sectionColumns) : alignRow(tableRow);
     const row = alignedRow ?? tableRow;
-    const status = readStatus(getCellText(row, mapping.statusColumn));
-    if (status && status !== "completed") return { skipReason: status };
-    const date = readDate(getDateText(row, mapping.dateColumn));
+    const dateText = getDateText(row, mapping.dateColumn);
+    const writtenDate = readDate(dateText);
+    if (dateText !== "") previousDate = writtenDate;
+    if (writtenDate === null && enterSection(tableRow)) return { skipReason: "repeated_header" };
     const money = readMoney(row);
-    if (date === null) return classifyUndatedRow(row, mapping, money, headerText);
+    const status = readStatus(row, money !== "missing_amount");
+    if (status) return { skipReason: status };
+    const date = writtenDate ?? classifyUndatedRow(row, mapping, money, findImpliedDate(dateText));
+    if (typeof date !== "string") return date;
     const summaryReason = readSummaryReason(row);
     if (summaryReason) return { skipReason: summaryReason };
-    if (isInPendingSection(row.lineNumber)) return { skipReason: "pending" };
     if (alignedRow === null) return { errorReason: "misaligned_columns" };
-    if (money === "missing_amount" && getCellText(row, holdColumn) !== "")
-      return { skipReason: "pending" };
     if (typeof money === "string") return { errorReason: money };
     const { amountMinor, balanceMinor, currency, isCurrencyNamed } = money;
     const description = readDescription(row, mapping, amountMinor, typeColumn);
@@ -74,28 +87,6 @@ export function createRowReader(
 function findTypeColumn(labels: string[]): number | null {
   const index = labels
     .map(findHeaderConcepts)
-    .findIndex((concepts) => concepts.size === 1 && concepts.has("type"));
+    .findIndex((concepts) => concepts.size === 1 && hasConcept(concepts, "type", "reference"));
   return index < 0 ? null : index;
-}
-
-/** A dated row is a summary when its first text is a marker: a memo "Balance" is a payment. */
-function createSummaryReader(
-  mapping: ColumnMapping,
-  typeColumn: number | null,
-): (row: TableRow) => SkipReason | null {
-  const columns = [
-    mapping.payeeColumn,
-    mapping.payerColumn,
-    ...mapping.descriptionColumns,
-    typeColumn,
-  ].filter((column) => column !== null);
-  const mayBeSummary = memoize(isSummaryPrefix);
-  return (row) => {
-    for (const column of columns) {
-      const text = getCellText(row, column);
-      if (text === "") continue;
-      return mayBeSummary(text.slice(0, SUMMARY_PREFIX_LENGTH)) ? findSummaryReason(text) : null;
-    }
-    return null;
-  };
 }

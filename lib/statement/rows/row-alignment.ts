@@ -15,7 +15,8 @@ const SPLIT_REMAINDER_PATTERN = /^\d{1,3}(?:\.\d+)?$/;
 
 /**
  * Returns a function for rows in which an unquoted delimiter has split a field. It rejoins a split
- * description, and returns null for a split number: the 1 of "1,234.50" must not be imported.
+ * description, and returns null for a split number or a missing field: the 1 of "1,234.50" must
+ * not be imported.
  */
 export function createRowAligner(
   table: StatementTable,
@@ -24,9 +25,11 @@ export function createRowAligner(
 ): (row: TableRow) => TableRow | null {
   const { delimiter } = table;
   if (delimiter === undefined) return (row) => row;
-  const usualWidth = getMedian(
-    dataRows.slice(0, WIDTH_SAMPLE_SIZE).map(({ cells }) => cells.length),
-  );
+  // Title and footer lines can outnumber the transactions of a short file.
+  const datedRows = dataRows
+    .slice(0, WIDTH_SAMPLE_SIZE)
+    .filter((row) => /\d/.test(getCellText(row, mapping.dateColumn)));
+  const usualWidth = getMedian(datedRows.map(({ cells }) => cells.length));
   const headerWidth = table.rows[mapping.headerRowIndex ?? -1]?.cells.length ?? usualWidth;
   const moneyColumns = listMoneyColumns(mapping);
   const textColumn = mapping.descriptionColumns.find((column) =>
@@ -42,7 +45,14 @@ export function createRowAligner(
     );
   }
 
+  /** A row that lacks its description has the amount there, and the balance as its amount. */
+  function isShiftedLeft(row: TableRow): boolean {
+    const text = getCellText(row, textColumn ?? null);
+    return /[.,]/.test(text) && isAmountCell(text);
+  }
+
   return (row) => {
+    if (row.cells.length < usualWidth) return isShiftedLeft(row) ? null : row;
     if (row.cells.length <= headerWidth) return row;
     const extraCount = row.cells.length - Math.max(headerWidth, Math.floor(usualWidth));
     const rejoinedRow =

@@ -1,11 +1,11 @@
-import { groupBy } from "@/lib/collections";
+import { sumBy } from "@/lib/collections";
 import { getCurrencyDecimals } from "@/lib/money/currencies";
 import { countFilledCells, isTransactionLike } from "../cell-kinds";
 import { type ColumnMapping, isSignedByBalanceColumn } from "../column-mapping";
 import { parseAmount } from "../parse-amount";
 import type { ParsedRow } from "../parsed-row";
 import type { ParsedStatement, SkipReason } from "../parsed-statement";
-import { countMatches, findBest } from "../scoring";
+import { findBest } from "../scoring";
 import {
   formatRowText,
   getCell,
@@ -13,7 +13,9 @@ import {
   type StatementTable,
   type TableRow,
 } from "../statement-table";
+import { findHeaderConcepts } from "../vocabulary/header-concepts";
 import { type BalanceEntry, checkBalance } from "./check-balance";
+import type { Rejection } from "./classify-undated-row";
 import { joinDescription } from "./read-description";
 import { createRowReader, type RowEntry } from "./read-row";
 import { findAmountsByBalance } from "./sign-by-balance";
@@ -36,6 +38,8 @@ export function createStatementBuilder(
   const balanceLines: BalanceEntry[] = [];
   const errors: ParsedStatement["errors"] = [];
   const skipped: ParsedStatement["skipped"] = [];
+  const namedCurrencyCounts = new Map<string, number>();
+  let sumMinor = 0;
   let continuedEntry: RowEntry | null = null;
   const skipRow = (row: TableRow, reason: SkipReason) =>
     skipped.push({ lineNumber: row.lineNumber, text: formatRowText(row), reason });
@@ -44,8 +48,15 @@ export function createStatementBuilder(
     if (isTransactionLike(row) && countFilledCells(row) > 2) skipRow(row, "above_header");
   }
 
+  /** A dated "Total" is the fuel station, unless it is the sum of the rows above it. */
+  function isTotal(reading: RowEntry | Rejection): boolean {
+    const isSum = "amountMinor" in reading && reading.amountMinor === sumMinor;
+    return isSum && entries.length > 1 && findHeaderConcepts(reading.description).has("total");
+  }
+
   function addRow(row: TableRow): void {
-    const outcome = readRow(row);
+    const reading = readRow(row);
+    const outcome: RowEntry | Rejection = isTotal(reading) ? { skipReason: "total_line" } : reading;
     const previousEntry = continuedEntry;
     continuedEntry = null;
     if ("errorReason" in outcome) {
@@ -56,6 +67,10 @@ export function createStatementBuilder(
       });
     } else if (!("skipReason" in outcome)) {
       entries.push(outcome);
+      sumMinor += outcome.amountMinor;
+      const { currency, isCurrencyNamed } = outcome;
+      if (isCurrencyNamed)
+        namedCurrencyCounts.set(currency, (namedCurrencyCounts.get(currency) ?? 0) + 1);
       if (outcome.amountMinor === 0) skipRow(row, "zero_amount");
       else continuedEntry = outcome;
     } else if (outcome.skipReason === "continuation" && previousEntry) {
@@ -80,7 +95,8 @@ export function createStatementBuilder(
       skipped,
       balanceCheck: mapping.balanceColumn === null ? { status: "absent" } : checkBalance(entries),
       statementCurrency:
-        findCommonCurrency(entries) ?? findDeclaredCurrency(table, mapping, accountCurrency),
+        findCommonCurrency(namedCurrencyCounts, entries.length) ??
+        findDeclaredCurrency(table, mapping, accountCurrency),
     };
   }
 
@@ -113,12 +129,8 @@ function applyBalanceSigns(entries: RowEntry[], balanceLines: BalanceEntry[]): v
     entry.amountMinor = amountsByLine.get(entry.lineNumber) ?? entry.amountMinor;
 }
 
-function findCommonCurrency(entries: RowEntry[]): string | null {
-  const groups = groupBy(
-    entries.filter((entry) => entry.isCurrencyNamed),
-    (entry) => entry.currency,
-  );
-  const [currency, group = []] = findBest([...groups], ([, { length }]) => length) ?? [];
-  const unnamedCount = countMatches(entries, (entry) => !entry.isCurrencyNamed);
-  return currency && group.length >= unnamedCount ? currency : null;
+function findCommonCurrency(namedCounts: Map<string, number>, entryCount: number): string | null {
+  const [currency, namedCount = 0] = findBest([...namedCounts], ([, count]) => count) ?? [];
+  const unnamedCount = entryCount - sumBy([...namedCounts], ([, count]) => count);
+  return currency && namedCount >= unnamedCount ? currency : null;
 }

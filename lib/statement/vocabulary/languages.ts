@@ -1,4 +1,5 @@
 import ar from "@/locales/statement/ar.json";
+import bg from "@/locales/statement/bg.json";
 import cs from "@/locales/statement/cs.json";
 import da from "@/locales/statement/da.json";
 import de from "@/locales/statement/de.json";
@@ -13,6 +14,7 @@ import hr from "@/locales/statement/hr.json";
 import hu from "@/locales/statement/hu.json";
 import hy from "@/locales/statement/hy.json";
 import id from "@/locales/statement/id.json";
+import is from "@/locales/statement/is.json";
 import it from "@/locales/statement/it.json";
 import ja from "@/locales/statement/ja.json";
 import ko from "@/locales/statement/ko.json";
@@ -56,6 +58,15 @@ export type HeaderConcept =
   | "description"
   | "memo"
   | "type"
+  | "reference"
+  /** The column's figures are cents or pence. */
+  | "minorUnit"
+  /** The column says whether the row is a debit, a credit or neither. */
+  | "balanceImpact"
+  /** The column is filled only for a payment that was declined. */
+  | "declineReason"
+  /** The file is a broker's. */
+  | "security"
   | "card"
   | "unrelated";
 
@@ -66,13 +77,17 @@ export type MarkerKind =
   /** Joins a balance or total phrase to its date: "as of". */
   | "suffix"
   | "pending"
+  /** One word that precedes the description of a pending row. */
+  | "pendingPrefix"
   | "declined"
   | "reverted"
   | "completed"
   | "debit"
   | "credit"
   | "income"
-  | "cardPayment";
+  | "cardPayment"
+  /** A `cardPayment` phrase that only the card's issuer writes, and never the paying bank. */
+  | "paymentReceipt";
 
 type Language = {
   headers: Partial<Record<HeaderConcept, string[]>>;
@@ -116,6 +131,8 @@ export const LANGUAGES: Language[] = [
   th,
   hy,
   hr,
+  bg,
+  is,
   ja,
   ko,
   zh,

@@ -1,10 +1,12 @@
 import { memoize } from "@/lib/collections";
+import { foldText } from "@/lib/text/fold-text";
 import { createLazy } from "./create-lazy";
 import { LANGUAGES, type MarkerKind } from "./languages";
 import { createPhraseIndex, normalizePhrase } from "./phrase-index";
 
 const MAX_MARKER_LENGTH = 60;
 const MAX_SEARCH_LENGTH = 200;
+const FIRST_WORD_PATTERN = /^[a-zà-ž]{4,20}/i;
 const STATUSES = ["declined", "reverted", "pending", "completed"] as const;
 
 export type Direction = "debit" | "credit";
@@ -41,6 +43,14 @@ export function findStatus(text: string): Status | null {
   if (text.length > MAX_MARKER_LENGTH) return null;
   const kinds = findMarkers(text);
   return STATUSES.find((status) => kinds.has(status)) ?? null;
+}
+
+/** Returns whether `text` starts with a word that banks put before an unbooked description. */
+export function startsWithPendingWord(text: string): boolean {
+  const word = FIRST_WORD_PATTERN.exec(text)?.[0];
+  return (
+    word !== undefined && getMarkerIndex().matchWhole(foldText(word)).includes("pendingPrefix")
+  );
 }
 
 /** Returns the kinds of the marker phrases anywhere in the start of `text`. */

@@ -148,7 +148,42 @@ it.each([
   expect((await readStatement(lines, { accountCurrency })).amounts).toEqual(expected);
 });
 
+it.each([
+  ["two padded amounts", ",", ["1.250", "12.500"], ["columns"]],
+  ["a tab, which suggests no separator", "\t", ["1,250"], ["columns"]],
+  ["five padded amounts", ",", ["1.250", "2.300", "8.400", "9.990", "15.000"], []],
+  ["dots between semicolons", ";", ["1.250", "3.100"], []],
+  ["a whole amount beside them", ",", ["1.250", "45"], []],
+])(
+  "asks about three-digit groups only when they are open: %s",
+  async (_, delimiter, amounts, expected) => {
+    const rows = [
+      HEADER.split(","),
+      ...amounts.map((amount) => ["2025-03-04", "Cafe", `-${amount}`]),
+    ];
+    const { questionKinds } = await readStatement(rows.map((cells) => cells.join(delimiter)));
+    expect(questionKinds).toEqual(expected);
+  },
+);
+
 describe("columns", () => {
+  it.each(["Reference", "Zzz", ""])("appends the words under the heading %j", async (label) => {
+    const { rows } = await readStatement([
+      `${HEADER},${label}`,
+      "2025-03-04,Card,-4.50,Oak Bakery",
+    ]);
+    expect(rows[0]?.description).toBe("Card · Oak Bakery");
+  });
+
+  it("takes no column from a title line with a date and a balance", async () => {
+    const lines = [
+      "Account;Current;1234;20/03/2025;87,50",
+      "14/03/2025;Card;Oak;-12,50",
+      "15/03/2025;Card;Elm;-1,00",
+    ];
+    expect((await readStatement(lines)).mapping).toMatchObject({ amountColumn: 3 });
+  });
+
   it("prefers the amount that is not followed by foreign currency codes", async () => {
     const lines = [`${HEADER},Currency,Amount`, "2025-03-04,Hotel,-100.00,USD,-91.00"];
     expect((await readStatement(lines)).rows).toMatchObject([

@@ -1,12 +1,14 @@
 import americas from "./layouts/americas.json";
+import amounts from "./layouts/amounts.json";
 import asiaAfricaOceania from "./layouts/asia-africa-oceania.json";
 import europe from "./layouts/europe.json";
 import irregular from "./layouts/irregular.json";
+import structures from "./layouts/structures.json";
 import { readStatement } from "./read-statement";
 
 // The layouts follow the conventions of real banks; their rows are invented. An expected row is
 // the date, the amount in minor units and the first part of the description.
-it.each([...americas, ...europe, ...asiaAfricaOceania, ...irregular])(
+it.each([...americas, ...europe, ...asiaAfricaOceania, ...irregular, ...amounts, ...structures])(
   "reads $name",
   async (layout) => {
     const { rows, errors, questionKinds } = await readStatement(layout.lines, layout);

@@ -164,3 +164,60 @@ describe("the header signature", () => {
     expect(await getSignature(["2025-03-03,Bakery,-4.50"])).toBe("columns:3:0");
   });
 });
+
+it("lists a row that lacks its description field", async () => {
+  const lines = [
+    "Date,Text,Amount,Balance",
+    "2025-03-03,Oak,-1.00,9.00",
+    "2025-03-04,-2.00,7.00",
+    "2025-03-05,Elm,-3.00,4.00",
+  ];
+  expect((await readStatement(lines)).errors).toMatchObject([{ reason: "misaligned_columns" }]);
+});
+
+describe("a blank date", () => {
+  const readErrorCount = async (rows: string[]) =>
+    (await readStatement(["Date,Description,Amount", ...rows])).errors.length;
+  const [first, last] = ["2025-03-03,Oak,-5.00", "2025-03-05,Elm,-7.00"];
+
+  it.each([
+    [
+      "repeats the date above where each day is written once",
+      [first, ",Ash,-1.00", ",Yew,-2.00", last],
+      0,
+    ],
+    [
+      "is an error on a row that may be a total",
+      [first, ",Ash,-1.00", ",Total Fitness,-2.00", last],
+      1,
+    ],
+    ["is an error when it is the only one", [first, ",Ash,-1.00", last], 1],
+    [
+      "is an error in a file that repeats dates",
+      [first, first, ",Ash,-1.00", ",Yew,-2.00", last],
+      2,
+    ],
+    ["is an error when all blanks are at the end", [first, last, ",Ash,-1.00", ",Yew,-2.00"], 2],
+    [
+      "is an error on rows that add up to the one above",
+      [first, ",Ash,-3.00", ",Yew,-2.00", last],
+      2,
+    ],
+  ])("%s", async (_, rows, expected) => {
+    expect(await readErrorCount(rows)).toBe(expected);
+  });
+});
+
+it.each([
+  ["gives one date", "Downloaded 2025-04-01"],
+  ["spans the date twice", "From 2024-01-01 to 2025-12-31"],
+  ["does not contain the date", "From 2025-06-01 to 2025-06-30"],
+])("lists a date without a year when the title %s", async (_, title) => {
+  const { errors } = await readStatement([title, "Date,Description,Amount", "14/03,Oak,-5.00"]);
+  expect(errors).toMatchObject([{ reason: "invalid_date" }]);
+});
+
+it("reads a lone transaction below narrower title lines and no header", async () => {
+  const lines = ["Enquiry", "Name,Ida", "Product,Current", "2025-03-14,Oak,-125.00,875.00"];
+  expect((await readStatement(lines)).amounts).toEqual([-12500]);
+});

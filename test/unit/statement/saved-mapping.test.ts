@@ -47,6 +47,44 @@ describe("a saved mapping", () => {
     });
   });
 
+  it("is dropped when its debit and credit columns are an amount and a balance", async () => {
+    const savedMapping = await detect(["2025-03-04,Bakery,4.50,", "2025-03-05,Ida,,9.00"]);
+    const lines = ["2025-03-04,Bakery,-4.50,95.50"];
+    expect((await readStatement(lines, { savedMapping })).amounts).toEqual([-450]);
+  });
+
+  it("is dropped when only other columns add up to the balance", async () => {
+    const savedMapping = await detect(["2025-03-04,Ida,-4.50,95.50", "2025-03-05,Ida,-1.00,94.50"]);
+    const lines = ["2025-03-04,Ida,95.50,-4.50", "2025-03-05,Ida,94.50,-1.00"];
+    expect((await readStatement(lines, { savedMapping })).amounts).toEqual([-450, -100]);
+  });
+
+  it("is dropped when its description column holds no words", async () => {
+    const savedMapping = await detect(["2025-03-04,-4.50,Bakery,17"]);
+    const { rows } = await readStatement(["2025-03-04,-4.50,17,Bakery"], { savedMapping });
+    expect(rows[0]?.description).toBe("Bakery");
+  });
+
+  it("does not turn whole thousands into decimals", async () => {
+    const savedMapping = await detect(["Date;Description;Amount", "2025-03-04;Bakery;-4,50"]);
+    const lines = [HEADER, '2025-03-04,Rent,"-1,250"', "2025-03-05,Kiosk,-4"];
+    expect((await readStatement(lines, { savedMapping })).amounts).toEqual([-125000, -400]);
+  });
+
+  it("answers the question about an amount such as 1.250", async () => {
+    const lines = [HEADER, "2025-03-04,Rent,-1.250"];
+    const savedMapping = { ...(await detect(lines)), decimalSeparator: "," as const };
+    expect(await readStatement(lines, { savedMapping })).toMatchObject({
+      amounts: [-125000],
+      questions: [],
+    });
+  });
+
+  it("answers nothing when it is from another account", async () => {
+    const options = { savedMapping: await detect(CARD_LINES), isFromOtherAccount: true };
+    expect((await readStatement(CARD_LINES, options)).questionKinds).toEqual(["sign"]);
+  });
+
   it("keeps a corrected column when the number of title lines changes", async () => {
     const lines = [`${HEADER},Extra`, "2025-03-04,Card,-4.50,Bakery"];
     const savedMapping = { ...(await detect(lines)), descriptionColumns: [3] };
