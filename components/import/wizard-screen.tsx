@@ -17,6 +17,7 @@ import {
   sourceClosed,
   stepOpened,
   WIZARD_STEPS,
+  wizardClosed,
 } from "@/store/import-wizard-slice";
 import { useAppSelector } from "@/store/store";
 import { ProgressCard } from "./progress-card";
@@ -64,6 +65,11 @@ export function WizardScreen({ footer, onBack, children }: WizardScreenProps): R
     else goBack();
   }
 
+  function discardInput(): void {
+    dispatch(wizardClosed());
+    if (!previousStep) goBack();
+  }
+
   function stepBack(): void {
     setErrorKey(null);
     if (activity) cancelTask();
@@ -103,7 +109,7 @@ export function WizardScreen({ footer, onBack, children }: WizardScreenProps): R
           message={t("import.discard.message")}
           confirmLabel={t("import.discard.confirm")}
           cancelLabel={t("import.discard.cancel")}
-          onConfirm={leaveStep}
+          onConfirm={discardInput}
           onCancel={() => setIsDiscardOpen(false)}
         />
       )}

@@ -143,6 +143,32 @@ describe("the Mapping step", () => {
     expect(await screen.findByText("−€7.25")).toBeOnTheScreen();
   });
 
+  it("keeps a correction after stepping back to Account and continuing", async () => {
+    const { connection } = await createTestDatabase();
+    renderWithFile(connection, readSample("credit-card.csv"));
+    await openMapping("Card");
+    await pressControl("2 November", "radio");
+
+    await pressControl("Back");
+    await submitAccount();
+
+    expect(await screen.findByRole("radio", { name: "2 November" })).toBeChecked();
+  });
+
+  it("asks about the date order of a column chosen by hand", async () => {
+    const { connection } = await createTestDatabase();
+    renderWithFile(
+      connection,
+      createCsvFile("Date,Description,Amount,Other", "2026-04-01,Kiosk,-3.80,03/04/2026"),
+    );
+    await openMapping("Checking");
+
+    await pressControl("Date: Date");
+    await pressControl(/^Other/, "radio");
+
+    expect(await screen.findByRole("radio", { name: "3 April" })).toBeChecked();
+  });
+
   it("preselects day first and spending when the file settles neither", async () => {
     const { connection } = await createTestDatabase();
     renderWithFile(connection, readSample("credit-card.csv"));

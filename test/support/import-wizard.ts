@@ -1,7 +1,7 @@
 import { readFileSync } from "node:fs";
 import { fireEvent, screen } from "expo-router/testing-library";
 import type { SqlConnection } from "@/lib/db/database";
-import type { PickedFile } from "@/lib/services/app-services";
+import type { AppServices, PickedFile } from "@/lib/services/app-services";
 import { pressControl, renderApp } from "./render-app";
 
 export function readSample(name: string): PickedFile {
@@ -16,6 +16,28 @@ export function createCsvFile(...lines: string[]): PickedFile {
 export function renderWithFile(connection: SqlConnection, file: PickedFile, url = "/") {
   const pickFile = async () => ({ ok: true, value: file }) as const;
   return renderApp({ connection, url, services: { pickFile } });
+}
+
+/** Renders the app with a photo picker that returns an image. Its text is the five canned rows. */
+export function renderWithImage(connection: SqlConnection, services: Partial<AppServices> = {}) {
+  const image = { name: "banking-app.png", uri: "file:///cache/1.png", width: 780, height: 1688 };
+  const pickImage = async () => ({ ok: true, value: image }) as const;
+  return renderApp({ connection, services: { pickImage, ...services } });
+}
+
+export async function chooseScreenshot() {
+  await pressControl("Import");
+  await pressControl(/^Screenshot \(beta\)/);
+}
+
+export async function openScreenshotReview(accountName?: string) {
+  await chooseScreenshot();
+  await submitAccount(accountName);
+  await screen.findByText("Every row needs checking");
+}
+
+export async function confirmRows(...descriptions: string[]) {
+  for (const description of descriptions) await pressControl(`Confirm ${description}`, "checkbox");
 }
 
 /** Opens the wizard from the tab bar and picks the file. */

@@ -1,4 +1,5 @@
 import { correctMapping, createColumnPatch } from "@/lib/import/correct-mapping";
+import { detectColumnFormats } from "@/lib/import/detect-column-formats";
 import { createSavedMapping, mapStatement, openStatement } from "@/lib/import/open-statement";
 import type { Result } from "@/lib/result";
 import { createTask } from "@/lib/tasks/task";
@@ -39,6 +40,70 @@ describe("correctMapping", () => {
     const { questions } = correctMapping(mapped, { amountColumn: 3 });
 
     expect(questions.map(({ kind }) => kind)).toEqual(["date_order"]);
+  });
+});
+
+describe("detectColumnFormats", () => {
+  async function chooseColumns(lines: string[], ...patches: object[]) {
+    let { mapped } = await mapText(["Date,Description,Amount,Other", ...lines].join("\n"));
+    for (const patch of patches)
+      mapped = await detectColumnFormats(mapped, patch, "EUR", createTask());
+    return { mapping: mapped.mapping, questionKinds: mapped.questions.map(({ kind }) => kind) };
+  }
+
+  it.each([
+    [{ dateColumn: 3 }, "03/04/2026", ["date_order"]],
+    [{ dateColumn: 3 }, "04/13/2026", []],
+    [{ amountColumn: 3 }, "7.25", ["sign"]],
+    [{ amountColumn: 3 }, "-7.25", []],
+  ])("for %j over the value %s asks %j", async (patch, value, expected) => {
+    const { questionKinds } = await chooseColumns([`2026-04-01,Kiosk,-3.80,${value}`], patch);
+
+    expect(questionKinds).toEqual(expected);
+  });
+
+  it.each([
+    [{ dateColumn: 3 }, "04/13/2026", { dateFormat: "month_first" }],
+    [{ amountColumn: 3 }, '"-7,25"', { decimalSeparator: "," }],
+  ])("for %j over the value %s detects %j", async (patch, value, expected) => {
+    const { mapping } = await chooseColumns([`2026-04-01,Kiosk,-3.80,${value}`], patch);
+
+    expect(mapping).toMatchObject(expected);
+  });
+
+  it.each([
+    [{ dateColumn: 3 }, "03/04/2026", ["date_order"]],
+    [{ amountColumn: 3 }, "7.25", ["sign"]],
+  ])("for %j asks although the column fills fewer rows", async (patch, value, expected) => {
+    const lines = [`2026-04-01,Kiosk,-3.80,${value}`, "2026-04-02,Bakery,-2.10,"];
+
+    expect((await chooseColumns(lines, patch)).questionKinds).toEqual(expected);
+  });
+
+  it("asks about the date once the amount column is chosen after it", async () => {
+    const patches = [{ amountColumn: null }, { dateColumn: 3 }, { amountColumn: 2 }];
+
+    const { questionKinds } = await chooseColumns(
+      ["2026-04-01,Kiosk,-3.80,03/04/2026"],
+      ...patches,
+    );
+
+    expect(questionKinds).toEqual(["date_order"]);
+  });
+
+  it("keeps the answer about the date when the amount column changes", async () => {
+    const answered = correctMapping((await mapText(AMBIGUOUS_CSV)).mapped, {
+      dateFormat: "month_first",
+    });
+
+    const { mapping } = await detectColumnFormats(
+      answered,
+      { amountColumn: 3 },
+      "EUR",
+      createTask(),
+    );
+
+    expect(mapping.dateFormat).toBe("month_first");
   });
 });
 
