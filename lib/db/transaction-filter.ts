@@ -32,8 +32,13 @@ function matchesSearchTerm(term: string): SQL | undefined {
 export function matchesFilter(filter: TransactionFilter): SQL | undefined {
   const { accountId, categoryId, normalizedMerchant, recurringSeriesId } = filter;
   const { startDate, endDate, direction, searchText = "" } = filter;
+  // The unary plus keeps SQLite off the account's index where a narrower one applies.
+  const hasNarrowerIndex = Boolean(categoryId || normalizedMerchant || recurringSeriesId);
+  const accountColumn = hasNarrowerIndex
+    ? sql`+${transactions.accountId}`
+    : sql`${transactions.accountId}`;
   return and(
-    accountId ? eq(transactions.accountId, accountId) : undefined,
+    accountId ? eq(accountColumn, accountId) : undefined,
     categoryId ? eq(transactions.categoryId, categoryId) : undefined,
     normalizedMerchant ? eq(transactions.normalizedMerchant, normalizedMerchant) : undefined,
     recurringSeriesId ? eq(transactions.recurringSeriesId, recurringSeriesId) : undefined,

@@ -11,13 +11,13 @@ type FingerprintFields = { date: IsoDate; amountMinor: number; normalizedMerchan
  * Fingerprints in `reservedFingerprints` are passed over.
  */
 export function createFingerprinter(
-  reservedFingerprints: ReadonlySet<string> = new Set(),
+  reservedFingerprints?: ReadonlySet<string>,
 ): (fields: FingerprintFields) => string {
   const occurrenceCounts = new Map<string, number>();
   return ({ date, amountMinor, normalizedMerchant }) => {
     const key = `${date}|${amountMinor}|${normalizedMerchant}`;
     let occurrenceIndex = occurrenceCounts.get(key) ?? 0;
-    while (reservedFingerprints.has(`${key}|${occurrenceIndex}`)) occurrenceIndex += 1;
+    while (reservedFingerprints?.has(`${key}|${occurrenceIndex}`)) occurrenceIndex += 1;
     occurrenceCounts.set(key, occurrenceIndex + 1);
     return `${key}|${occurrenceIndex}`;
   };

@@ -1,4 +1,4 @@
-const NON_ASCII_PATTERN = /[^ -~]/;
+const NON_ASCII_PATTERN = /[^\n -~]/;
 // Latin, Greek and Cyrillic accents, and Hebrew and Arabic vowel points. The marks of Indic
 // scripts, Thai and kana distinguish words, so they stay.
 const ACCENT_PATTERN = /[\u0300-\u036f]|[\u0591-\u05bd]|[\u064b-\u065f]/g;
