@@ -6,7 +6,7 @@ import type { ScreenshotRow } from "./screenshot-row";
 
 const REQUIRED_FIELDS = ["date", "description", "amountText"] as const;
 
-export type Assumption = "year" | "dateOrder" | "direction";
+type Assumption = "year" | "dateOrder" | "direction";
 
 /** What the user has done in Review. Rows are identified by their 1-based position. */
 export type ScreenshotChoices = {
