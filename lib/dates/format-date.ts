@@ -40,11 +40,18 @@ export type DateFormatter = {
   formatDateRange: (range: DateRange, style: "short" | "medium") => string;
 };
 
+/** Every month has this day, and no month has this number, so it can be found in a formatted date. */
+const MARKER_DAY = 28;
+const MARKER_DAY_PATTERN = new RegExp(`(?<!\\d)${MARKER_DAY}(?!\\d)`);
+
 export function createDateFormatter(locale: string): DateFormatter {
-  // An ISO date parses as midnight UTC. Totals are per Gregorian month, whatever the locale's calendar.
+  // Totals are per Gregorian month, whatever the locale's calendar. Hermes on iOS follows the
+  // tag's extension and not the `calendar` option.
+  const gregorianLocale = `${locale.split("-u-")[0]}-u-ca-gregory`;
+  // An ISO date parses as midnight UTC.
   const getFormat = memoize(
     (options: Intl.DateTimeFormatOptions) =>
-      new Intl.DateTimeFormat(locale, { ...options, timeZone: "UTC", calendar: "gregory" }),
+      new Intl.DateTimeFormat(gregorianLocale, { ...options, timeZone: "UTC" }),
   );
   const formatDate: DateFormatter["formatDate"] = (date, style) =>
     getFormat(DATE_STYLES[style]).format(Date.parse(date));
@@ -52,17 +59,17 @@ export function createDateFormatter(locale: string): DateFormatter {
   return {
     formatDate,
     formatMonth: (month, style) => getFormat(MONTH_STYLES[style]).format(Date.parse(`${month}-01`)),
-    // Hermes has no DateTimeFormat.formatRange.
+    // Hermes has no formatRange, and on iOS its formatToParts mislabels the parts in some locales.
     formatDateRange({ startDate, endDate }, style) {
       if (startDate === endDate) return formatDate(endDate, style);
-      if (getMonth(startDate) !== getMonth(endDate)) {
-        const isSameYear = startDate.slice(0, 4) === endDate.slice(0, 4);
-        return `${formatDate(startDate, isSameYear ? "short" : style)} – ${formatDate(endDate, style)}`;
+      const month = getMonth(endDate);
+      const markerText = formatDate(`${month}-${MARKER_DAY}`, style);
+      if (getMonth(startDate) === month && MARKER_DAY_PATTERN.test(markerText)) {
+        const days = `${getDayOfMonth(startDate)}–${getDayOfMonth(endDate)}`;
+        return markerText.replace(MARKER_DAY_PATTERN, days);
       }
-      return getFormat(DATE_STYLES[style])
-        .formatToParts(Date.parse(endDate))
-        .map(({ type, value }) => (type === "day" ? `${getDayOfMonth(startDate)}–${value}` : value))
-        .join("");
+      const isSameYear = startDate.slice(0, 4) === endDate.slice(0, 4);
+      return `${formatDate(startDate, isSameYear ? "short" : style)} – ${formatDate(endDate, style)}`;
     },
   };
 }

@@ -52,6 +52,8 @@ describe("formatDateRange", () => {
     ["en-GB", "2026-11-01", "2026-11-12", "short", "1–12 Nov"],
     ["en-US", "2026-11-01", "2026-11-12", "short", "Nov 1–12"],
     ["ja-JP", "2026-11-01", "2026-11-11", "short", "11月1–11日"],
+    ["en-GB", "2028-02-03", "2028-02-09", "medium", "3–9 Feb 2028"],
+    ["ar-EG", "2026-11-01", "2026-11-12", "short", "١ نوفمبر – ١٢ نوفمبر"],
     ["en-GB", "2026-11-05", "2026-11-05", "medium", "5 Nov 2026"],
     ["en-GB", "2026-10-03", "2026-11-12", "medium", "3 Oct – 12 Nov 2026"],
     ["en-GB", "2025-10-03", "2026-11-12", "medium", "3 Oct 2025 – 12 Nov 2026"],
@@ -59,5 +61,11 @@ describe("formatDateRange", () => {
     expect(createDateFormatter(locale).formatDateRange({ startDate, endDate }, style)).toBe(
       expected,
     );
+  });
+});
+
+describe("formatMonth", () => {
+  it.each(["th-TH", "en-GB-u-ca-buddhist"])("names the Gregorian year in %s", (locale) => {
+    expect(createDateFormatter(locale).formatMonth("2026-11", "long")).toContain("2026");
   });
 });
