@@ -23,7 +23,7 @@ export type SkipReason =
   | "continuation"
   | "note";
 
-export type RejectedRow<Reason extends string> = {
+type RejectedRow<Reason extends string> = {
   lineNumber: number;
   text: string;
   reason: Reason;

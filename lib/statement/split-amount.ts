@@ -66,7 +66,8 @@ function expandExponent(text: string): string {
 /** `template` is the amount's text with "0" in place of its number. */
 function parseAffixes(template: string): Affixes | null {
   const text = normalizeFigure(template).replace(NO_FRACTION_PATTERN, "0");
-  const isNegative = text.includes("-") || /\(.*0.*\)/.test(text);
+  // Some exports negate a credit twice: "--100.00".
+  const isNegative = text.replace(/^--0/, "0").includes("-") || /\(.*0.*\)/.test(text);
   const affixes: Affixes = { isNegative, direction: null, currencyText: "" };
   for (const word of text.match(AFFIX_WORD_PATTERN) ?? []) {
     // One letter directly before a number is a reference such as "A12".

@@ -4,7 +4,7 @@ import { findBest, getMatchRatio } from "../scoring";
 import type { Cell } from "../statement-table";
 import { findLabelCurrency, listCurrencyCodes } from "../vocabulary/currency-names";
 import { hasConcept } from "../vocabulary/header-concepts";
-import { createDirectionReader, findDirection, findStatus } from "../vocabulary/markers";
+import { createDirectionReader, findStatus } from "../vocabulary/markers";
 import { type ColumnProfile, isConstant } from "./profile-columns";
 
 const MAX_STATUS_WORD_COUNT = 3;
@@ -54,7 +54,7 @@ export function pickDirectionColumn(profiles: ColumnProfile[]): ColumnProfile | 
 /** A "Dr / Cr" column that follows the balance and always says "CR" describes the balance. */
 export function marksBalance(direction: ColumnProfile, balanceColumn: number | null): boolean {
   const { index, label, concepts, values } = direction;
-  const isCredit = (cell: Cell) => findDirection(String(cell)) === "credit";
+  const isCredit = (cell: Cell) => /^cr?\.?$/i.test(String(cell));
   return (
     index - 1 === balanceColumn &&
     (label === "" || concepts.has("direction")) &&

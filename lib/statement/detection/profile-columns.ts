@@ -11,7 +11,11 @@ import { findBest, getMatchRatio } from "../scoring";
 import { type Cell, getCell, type TableRow } from "../statement-table";
 import { findHeaderConcepts } from "../vocabulary/header-concepts";
 import type { HeaderConcept } from "../vocabulary/languages";
-import { findSummaryReason } from "../vocabulary/summary-phrases";
+import {
+  findSummaryReason,
+  isSummaryPrefix,
+  SUMMARY_PREFIX_LENGTH,
+} from "../vocabulary/summary-phrases";
 import type { DetectionContext } from "./detection-context";
 
 const MIN_VALUE_COUNT = 3;
@@ -68,9 +72,8 @@ export async function profileColumns(
 
 /** Takes the leading transactions, and later ones that fill a column which those leave empty. */
 async function sampleRows(context: DetectionContext, task: Task): Promise<TableRow[]> {
-  const isSummary = memoize((cell: Cell) => findSummaryReason(String(cell)) !== null);
   const datedRows = context.leadingRows.filter(isTransactionLike);
-  const otherRows = datedRows.filter(({ cells }) => !cells.some(isSummary));
+  const otherRows = datedRows.filter(({ cells }) => !cells.some(isSummaryCell));
   const rows = dropMisplacedDates(otherRows.length > 0 ? otherRows : datedRows);
   await task.checkpoint(0);
   if (rows.length === 0) return context.leadingRows;
@@ -96,6 +99,12 @@ async function sampleRows(context: DetectionContext, task: Task): Promise<TableR
     SCAN_CHUNK_SIZE,
   );
   return rows;
+}
+
+function isSummaryCell(cell: Cell): boolean {
+  const text = String(cell);
+  const mayBeSummary = /^\D/.test(text) && isSummaryPrefix(text.slice(0, SUMMARY_PREFIX_LENGTH));
+  return mayBeSummary && findSummaryReason(text) !== null;
 }
 
 /** A title or summary line can hold a date and an amount, but in other columns than the table. */

@@ -7,7 +7,8 @@ export function appendRow(
   lineNumber: number,
   cells: Cell[],
 ): ReadErrorCode | null {
-  const filledWidth = cells.findLastIndex((cell) => cell !== "") + 1;
+  let filledWidth = cells.length;
+  while (cells[filledWidth - 1] === "") filledWidth -= 1;
   if (filledWidth === 0) return null;
   if (filledWidth > MAX_COLUMN_COUNT) return "too_many_columns";
   if (rows.length >= MAX_TABLE_ROW_COUNT) return "too_many_rows";

@@ -11,7 +11,11 @@ const REFUSED_KINDS: [RegExp, ReadErrorCode][] = [
   [/^(?:\x89PNG|\xff\xd8\xff|GIF8[79]a|RIFF.{4}WEBP|.{4}ftyp(?:hei|mif1|avif))/s, "image"],
   // Many banks serve an HTML table or an XML spreadsheet under the name .xls.
   [/^(?:\xef\xbb\xbf)?\s*<.*(?:<table|office:(?:excel|spreadsheet))/is, "xls"],
-  [/^(?:\xef\xbb\xbf)?\s*(?:<[?!a-z]|OFXHEADER|!Type:|\{\\rtf|[[{]\s*["{])/i, "unsupported_format"],
+  // "<Date>,<Amount>" is a header and not markup.
+  [
+    /^(?:\xef\xbb\xbf)?\s*(?:<(?![\w ]{1,40}>[,;])[?!a-z]|OFXHEADER|!Type:|\{\\rtf|[[{]\s*["{])/i,
+    "unsupported_format",
+  ],
 ];
 
 const toLatin1 = (bytes: Uint8Array) => strFromU8(bytes, true);

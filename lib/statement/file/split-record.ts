@@ -30,10 +30,10 @@ export function splitSingleLineRecords(lines: string[], delimiter: string): (str
 
 /** Splits a line with no field or every field quoted, several times faster than papaparse. */
 function splitUniformLine(line: string, delimiter: string): string[] | null {
-  if (!line.includes(QUOTE)) return line.split(delimiter);
+  if (!hasQuote(line)) return line.split(delimiter);
   if (line.length < 2 || line[0] !== QUOTE || !line.endsWith(QUOTE)) return null;
   const fields = line.slice(1, -1).split(QUOTE + delimiter + QUOTE);
-  return fields.join("").includes(QUOTE) ? null : fields;
+  return fields.some(hasQuote) ? null : fields;
 }
 
 /**
@@ -53,8 +53,12 @@ export function splitRecord(lines: string[], startIndex: number, delimiter: stri
   return { fields: splitMalformedLine(line, delimiter), lineCount: 1 };
 }
 
+function hasQuote(text: string): boolean {
+  return text.includes(QUOTE);
+}
+
 function hasOddQuoteCount(text: string): boolean {
-  return text.includes(QUOTE) && text.split(QUOTE).length % 2 === 0;
+  return hasQuote(text) && text.split(QUOTE).length % 2 === 0;
 }
 
 /** Returns the index of the text that closes a quote left open at `startIndex`, or `startIndex`. */

@@ -51,8 +51,14 @@ export function createRowAligner(
     return /[.,]/.test(text) && isAmountCell(text);
   }
 
+  /** An interrupted download ends inside a row, where "-12" may be the start of "-120.00". */
+  function isCutOff(row: TableRow): boolean {
+    const endsInAmount = row === dataRows.at(-1) && row.cells.length - 1 === mapping.amountColumn;
+    return endsInAmount && !/[.,]\d\d/.test(getCellText(row, mapping.amountColumn));
+  }
+
   return (row) => {
-    if (row.cells.length < usualWidth) return isShiftedLeft(row) ? null : row;
+    if (row.cells.length < usualWidth) return isShiftedLeft(row) || isCutOff(row) ? null : row;
     if (row.cells.length <= headerWidth) return row;
     const extraCount = row.cells.length - Math.max(headerWidth, Math.floor(usualWidth));
     const rejoinedRow =

@@ -66,3 +66,7 @@ it.each([
 ])("refuses %j with a decimal point", (cell) => {
   expect(parseAmount(cell, ".", 2)).toBeNull();
 });
+
+it("reads a doubled minus sign as positive", () => {
+  expect(parseAmount("--100.00", ".", 2)).toBe(10000);
+});

@@ -221,3 +221,8 @@ it("reads a lone transaction below narrower title lines and no header", async ()
   const lines = ["Enquiry", "Name,Ida", "Product,Current", "2025-03-14,Oak,-125.00,875.00"];
   expect((await readStatement(lines)).amounts).toEqual([-12500]);
 });
+
+it("lists a last row that is cut off inside its amount", async () => {
+  const lines = ["Date,Text,Amount,Balance", "2025-03-03,Oak,-1.00,9.00", "2025-03-04,Elm,-12"];
+  expect((await readStatement(lines)).errors).toMatchObject([{ reason: "misaligned_columns" }]);
+});

@@ -159,3 +159,8 @@ describe("workbooks", () => {
     expect((await readStatement(bytes)).amounts).toEqual([-450]);
   });
 });
+
+it("reads headings in angle brackets", async () => {
+  const { rows } = await loadTable(["<Date>,<Amount>", "2025-03-14,-12.50"]);
+  expect(rows[0]?.cells).toEqual(["<Date>", "<Amount>"]);
+});
