@@ -1,5 +1,6 @@
 import { count, ne, sql } from "drizzle-orm";
 import type { Session } from "./database";
+import { listDistinctValues } from "./distinct-values";
 import { type ExchangeRate, exchangeRates } from "./schema/settings";
 import { transactions } from "./schema/transactions";
 import { getSettings } from "./settings";
@@ -55,17 +56,8 @@ export async function listForeignCurrencies(session: Session): Promise<ForeignCu
 }
 
 /** Returns the currencies of the stored transactions, in alphabetical order. */
-export async function listTransactionCurrencies(session: Session): Promise<string[]> {
-  // One index seek per currency, where SELECT DISTINCT would read every row.
-  const rows = await session.values<[string]>(sql`
-    with recursive used(currency) as (
-      select min(currency) from transactions
-      union all
-      select (select min(currency) from transactions where currency > used.currency)
-      from used where used.currency is not null
-    )
-    select currency from used where currency is not null`);
-  return rows.map(([currency]) => currency);
+export function listTransactionCurrencies(session: Session): Promise<string[]> {
+  return listDistinctValues(session, transactions.currency);
 }
 
 /** Returns the currencies whose transactions stay out of every total for lack of a rate. */

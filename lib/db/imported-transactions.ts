@@ -1,4 +1,5 @@
 import { and, eq, inArray, sql } from "drizzle-orm";
+import { groupBy } from "@/lib/collections";
 import type { DateRange } from "@/lib/dates/iso-date";
 import type { PreparedRow } from "@/lib/import/prepared-import";
 import { forEachChunk, type Task } from "@/lib/tasks/task";
@@ -55,6 +56,13 @@ function createTransactionId(batchId: string, rowIndex: number): string {
   return batchId.slice(0, UUID_PREFIX_LENGTH) + suffix;
 }
 
+/** Indexes grow fastest in date order. The rows of one day keep the order of the statement. */
+function sortByDate(rows: readonly PreparedRow[]): PreparedRow[] {
+  return [...groupBy(rows, (row) => row.date)]
+    .sort(([leftDate], [rightDate]) => (leftDate < rightDate ? -1 : 1))
+    .flatMap(([, dayRows]) => dayRows);
+}
+
 /** Writes a chunk of rows per statement, because every SQL call crosses to native code. */
 export async function insertImportedTransactions(
   session: Session,
@@ -86,5 +94,5 @@ export async function insertImportedTransactions(
         value->>5, value->>6, value->>7, value->>8, value->>9, value->>10
       from (select jsonb(value) as value from json_each(${JSON.stringify(values)}) limit -1 offset 0)`);
   };
-  await forEachChunk(rows, task, insertChunk, INSERT_CHUNK_SIZE);
+  await forEachChunk(sortByDate(rows), task, insertChunk, INSERT_CHUNK_SIZE);
 }

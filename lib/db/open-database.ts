@@ -2,8 +2,8 @@ import migrationBundle from "@/drizzle/migrations";
 import type { Result } from "@/lib/result";
 import { createDatabase, type Database, runInTransaction, type SqlConnection } from "./database";
 
-const PAGE_SIZE_BYTES = 16_384;
-const CACHE_SIZE_KIBIBYTES = 16_384;
+const PAGE_SIZE_BYTES = 8192;
+const CACHE_SIZE_KIBIBYTES = 32_768;
 
 /** The script at index `n` takes the database from format `n` to format `n + 1`. */
 const MIGRATION_SCRIPTS: string[] = Object.values(migrationBundle.migrations);
@@ -30,7 +30,7 @@ export async function openDatabase(
   if (storedVersion > MIGRATION_SCRIPTS.length) return { ok: false, errorCode: "newer_format" };
 
   await connection.execute("pragma secure_delete = on", []);
-  // The page size applies only to a new file. The defaults, 4 KB and 2 MB, slow imports and scans.
+  // The page size applies only to a new file. Smaller pages slow imports; larger ones slow edits.
   await connection.execute(`pragma page_size = ${PAGE_SIZE_BYTES}`, []);
   await connection.execute(`pragma cache_size = -${CACHE_SIZE_KIBIBYTES}`, []);
   await connection.execute("pragma temp_store = memory", []);

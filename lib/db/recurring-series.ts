@@ -23,9 +23,14 @@ export type ChargeGroup = {
 
 export type LinkedSeries = { row: RecurringSeries; chargeIds: string[] };
 
+/** One array per column is built and parsed faster than one per charge. */
 function parseCharges(json: string): Charge[] {
-  const tuples: [rowId: number, date: IsoDate, amountMinor: number][] = JSON.parse(json);
-  return tuples.map(([rowId, date, amountMinor]) => ({ id: String(rowId), date, amountMinor }));
+  const [rowIds, dates, amounts]: [number[], IsoDate[], number[]] = JSON.parse(json);
+  return dates.map((date, index) => ({
+    id: String(rowIds[index]),
+    date,
+    amountMinor: amounts[index] ?? 0,
+  }));
 }
 
 /** Returns the spending per merchant and currency, where there is enough of it for a series. */
@@ -35,7 +40,8 @@ export async function listChargeGroups(
 ): Promise<ChargeGroup[]> {
   // The unary plus keeps SQLite from reading the whole account through its fingerprint index.
   const rows = await session.values<[string, string, string]>(sql`
-    select normalized_merchant, currency, json_group_array(json_array(rowid, date, -amount_minor))
+    select normalized_merchant, currency,
+      json_array(json_group_array(rowid), json_group_array(date), json_group_array(-amount_minor))
     from transactions
     where ${isInList(transactions.normalizedMerchant, normalizedMerchants)}
       and +account_id = ${accountId} and amount_minor < 0 and not excluded

@@ -2,6 +2,7 @@ import { and, count, ne, or, type SQL, sql } from "drizzle-orm";
 import { createRuleMatcher } from "@/lib/categorization/match-rule";
 import { listCategoryRules } from "./category-rules";
 import type { Session } from "./database";
+import { listDistinctValues } from "./distinct-values";
 import { isInList } from "./json-sql";
 import type { MerchantScope } from "./recurring-series";
 import { recurringSeries } from "./schema/recurring";
@@ -21,16 +22,10 @@ export type SimilarTransactions = {
 
 /** Returns the stored merchants for which an import would choose a rule with `pattern`. */
 export async function listRuleMerchants(session: Session, pattern: string): Promise<string[]> {
-  const { normalizedMerchant } = transactions;
-  const candidates = await session
-    .selectDistinct({ normalizedMerchant })
-    .from(transactions)
-    .where(sql`instr(${normalizedMerchant}, ${pattern})`);
+  const candidates = await listDistinctValues(session, transactions.normalizedMerchant, pattern);
   const storedRules = await listCategoryRules(session);
   const matchRule = createRuleMatcher([...storedRules, { id: "", pattern, categoryId: "" }]);
-  return candidates
-    .map((candidate) => candidate.normalizedMerchant)
-    .filter((merchant) => matchRule(merchant)?.pattern === pattern);
+  return candidates.filter((merchant) => matchRule(merchant)?.pattern === pattern);
 }
 
 function isRuleTarget(normalizedMerchants: readonly string[]): SQL | undefined {
