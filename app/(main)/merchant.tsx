@@ -35,7 +35,7 @@ export default function MerchantRoute(): ReactNode {
                 icon={Store}
                 title={t("analysis.merchant.goneTitle")}
                 message={t("analysis.merchant.goneMessage")}
-                action={{ label: t("common.back"), onPress: goBack }}
+                action={{ label: t("common.goBack"), onPress: goBack }}
               />
             )
           }

@@ -1,12 +1,14 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { MerchantQueue } from "@/components/transactions/sort/merchant-queue";
+import {
+  MerchantQueue,
+  MerchantQueueSkeleton,
+} from "@/components/transactions/sort/merchant-queue";
 import { SortingFinished } from "@/components/transactions/sort/sorting-finished";
 import { SortingFooter } from "@/components/transactions/sort/sorting-footer";
 import { SortingProgress } from "@/components/transactions/sort/sorting-progress";
 import { QueryView } from "@/components/ui/query-view";
 import { Screen, ScrollContent, StackHeader } from "@/components/ui/screen";
-import { ListSkeleton } from "@/components/ui/skeleton";
 import { useMerchantSorting } from "@/hooks/use-merchant-sorting";
 
 export { RouteErrorBoundary as ErrorBoundary } from "@/components/ui/route-error-boundary";
@@ -22,7 +24,7 @@ export default function SortMerchantsRoute(): ReactNode {
     >
       {/* The key scrolls back to the top, where the next merchant is named. */}
       <ScrollContent key={currentMerchant?.normalizedMerchant}>
-        <QueryView query={query} skeleton={<ListSkeleton />}>
+        <QueryView query={query} skeleton={<MerchantQueueSkeleton />}>
           {({ summary }) => (
             <>
               <SortingProgress summary={summary} />

@@ -7,7 +7,7 @@ import { RankingControls } from "@/components/analysis/ranking-controls";
 import { RankingList } from "@/components/analysis/ranking-list";
 import { QueryView } from "@/components/ui/query-view";
 import { Screen, ScrollContent, StackHeader } from "@/components/ui/screen";
-import { ListSkeleton } from "@/components/ui/skeleton";
+import { TotalSkeleton } from "@/components/ui/skeleton";
 import { useTopExpenses } from "@/hooks/use-reports";
 import type { AnalysisParameters } from "@/lib/navigation";
 import type { RankingSelection } from "@/lib/reports/top-expenses-report";
@@ -41,7 +41,7 @@ export default function TopExpensesRoute(): ReactNode {
         query={query}
         skeleton={
           <ScrollContent>
-            <ListSkeleton />
+            <TotalSkeleton />
           </ScrollContent>
         }
       >

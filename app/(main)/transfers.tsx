@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { RecurringSkeleton } from "@/components/recurring/recurring-skeleton";
 import { TransferList, TransfersDone } from "@/components/transfers/transfer-list";
 import { QueryView } from "@/components/ui/query-view";
 import { Screen, ScrollContent, StackHeader } from "@/components/ui/screen";
+import { TotalSkeleton } from "@/components/ui/skeleton";
 import { useTransferSuggestions } from "@/hooks/use-transfers";
 
 export { RouteErrorBoundary as ErrorBoundary } from "@/components/ui/route-error-boundary";
@@ -17,7 +17,7 @@ export default function TransfersRoute(): ReactNode {
         <TransferList pairs={query.data} />
       ) : (
         <ScrollContent>
-          <QueryView query={query} skeleton={<RecurringSkeleton />}>
+          <QueryView query={query} skeleton={<TotalSkeleton />}>
             {() => <TransfersDone />}
           </QueryView>
         </ScrollContent>

@@ -95,10 +95,7 @@ function CategoryRow({
       value={
         <View className="flex-row items-center gap-2">
           {isSparklineBeside && sparkline}
-          <View
-            className={hasLargeText ? "items-start" : "items-end"}
-            style={isSparklineBeside && { minWidth: amountWidth + 8 }}
-          >
+          <View className="shrink" style={isSparklineBeside && { minWidth: amountWidth + 8 }}>
             <RowValue text={formatMoney(entry.spendingMinor)} caption={change} />
           </View>
         </View>

@@ -137,7 +137,7 @@ function Rankings({ category, report }: SectionProps): ReactNode {
               </View>
             }
             value={
-              <View className="min-w-[88px] items-end">
+              <View className="min-w-[88px]">
                 <RowValue
                   text={formatMoney(spendingMinor)}
                   caption={t("analysis.paymentCount", { count: paymentCount })}

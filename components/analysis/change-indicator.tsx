@@ -8,6 +8,7 @@ import { Icon } from "@/components/ui/icon";
 import { TINT_CLASSES } from "@/components/ui/status-tone";
 import { Text } from "@/components/ui/text";
 import { useFormatters } from "@/hooks/use-formatters";
+import { useHasLargeText } from "@/hooks/use-theme";
 import type { SpendingChange } from "@/lib/analysis/describe-change";
 
 /** Above this ratio a percentage says less than the amount does. */
@@ -35,6 +36,7 @@ type ArrowTextProps = {
 /** `text` after an arrow, so that the direction does not rest on colour alone. */
 export function ArrowText({ change, text, variant = "caption" }: ArrowTextProps): ReactNode {
   const { t } = useTranslation();
+  const iconScale = useHasLargeText() ? 1.5 : 1;
   const isIncrease = change.deltaMinor > 0;
   const tone = getChangeTone(change);
   return (
@@ -45,7 +47,7 @@ export function ArrowText({ change, text, variant = "caption" }: ArrowTextProps)
     >
       <Icon
         icon={isIncrease ? ArrowUp : ArrowDown}
-        size={variant === "amount" ? 15 : 13}
+        size={(variant === "amount" ? 15 : 13) * iconScale}
         tone={tone}
       />
       <Text variant={variant} tone={tone} className="shrink">

@@ -27,7 +27,13 @@ export function CoverageNotes({ scope: { accounts, month } }: { scope: AnalysisS
   return (
     <View className="flex-row items-center gap-1.5 px-1">
       <Icon icon={Info} size={14} tone="mutedForeground" />
-      <Text variant="caption" tone="mutedForeground" className="flex-1">
+      {/* A right-to-left account name would otherwise reverse the whole line. */}
+      <Text
+        variant="caption"
+        tone="mutedForeground"
+        className="flex-1 text-left"
+        style={{ writingDirection: "ltr" }}
+      >
         {notes.join(" · ")}
       </Text>
     </View>

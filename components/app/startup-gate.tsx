@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { OverviewSkeleton } from "@/components/overview/overview-skeleton";
 import { ErrorState } from "@/components/ui/empty-state";
 import { Screen, ScrollContent, TabHeader } from "@/components/ui/screen";
-import { SummarySkeleton } from "@/components/ui/skeleton";
 import { DatabaseContext } from "@/hooks/use-database";
 import { SettingsContext, useSettingsQuery } from "@/hooks/use-settings";
 import { useCachedPreferences, usePreferenceSync, useStartup } from "@/hooks/use-startup";
@@ -15,7 +15,7 @@ function StartupSkeleton(): ReactNode {
   const isOnboarded = useCachedPreferences()?.onboarded;
   return (
     <Screen header={isOnboarded && <TabHeader title={t("common.tabs.index")} />}>
-      <ScrollContent>{isOnboarded && <SummarySkeleton />}</ScrollContent>
+      <ScrollContent>{isOnboarded && <OverviewSkeleton />}</ScrollContent>
     </Screen>
   );
 }

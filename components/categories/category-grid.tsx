@@ -45,7 +45,12 @@ export function CategoryGrid(props: CategoryGridProps): ReactNode {
             )}
           >
             <CategoryTile category={category} size="small" />
-            <Text variant="caption" numberOfLines={2} className="text-center">
+            <Text
+              variant="caption"
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.5}
+              className="text-center"
+            >
               {category.name}
             </Text>
           </Pressable>

@@ -4,6 +4,7 @@ import Animated, { useAnimatedProps, useSharedValue, withTiming } from "react-na
 import Svg, { Circle, Path } from "react-native-svg";
 import { Text } from "@/components/ui/text";
 import { usePalette } from "@/hooks/use-theme";
+import { estimateTextWidth } from "@/lib/theme/estimate-text-width";
 import { ANIMATION_DURATION_MS } from "@/lib/theme/tokens";
 import { DONUT_SIZE, findSliceAt, layOutDonut, RING_WIDTH } from "./donut-geometry";
 
@@ -12,7 +13,6 @@ const RING_RADIUS = RADIUS - RING_WIDTH / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RING_RADIUS;
 const LABEL_WIDTH = 124;
 const MAX_AMOUNT_FONT_SIZE = 22;
-const CHARACTER_WIDTH_SCALE = 0.6;
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
@@ -53,7 +53,7 @@ function SweepCover(): ReactNode {
 
 function CenterLabel({ slice }: { slice: DonutSlice }): ReactNode {
   const { title, amountText, shareText } = slice;
-  const fittingSize = LABEL_WIDTH / (amountText.length * CHARACTER_WIDTH_SCALE);
+  const fittingSize = LABEL_WIDTH / estimateTextWidth(amountText);
   const fontSize = Math.min(MAX_AMOUNT_FONT_SIZE, fittingSize);
   // The ring cannot grow with the text size; the list below it repeats these figures.
   const captionProps = {
@@ -66,7 +66,11 @@ function CenterLabel({ slice }: { slice: DonutSlice }): ReactNode {
       <Text {...captionProps} numberOfLines={1} className="px-3">
         {title}
       </Text>
-      <Text variant="title" allowFontScaling={false} style={{ fontSize, lineHeight: 28 }}>
+      <Text
+        variant="title"
+        allowFontScaling={false}
+        style={{ fontSize, lineHeight: 28, letterSpacing: -fontSize / 50 }}
+      >
         {amountText}
       </Text>
       <Text {...captionProps}>{shareText}</Text>

@@ -4,21 +4,22 @@ import { useTranslation } from "react-i18next";
 import { CoverageNotes } from "@/components/analysis/coverage-notes";
 import { PaymentRow } from "@/components/analysis/payment-row";
 import { CalendarHeatmap } from "@/components/charts/calendar-heatmap";
-import { RecurringNotice } from "@/components/recurring/recurring-notice";
-import { UncategorisedNotice } from "@/components/transactions/uncategorised-notice";
-import { TransferNotice } from "@/components/transfers/transfer-notice";
+import { useRecurringNotices } from "@/components/recurring/use-recurring-notices";
+import { useUncategorisedNotice } from "@/components/transactions/use-uncategorised-notice";
+import { useTransferNotice } from "@/components/transfers/use-transfer-notice";
 import { Card, ListCard } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
+import { NoticeCard } from "@/components/ui/notice-card";
 import { SectionHeader } from "@/components/ui/section-header";
 import { useFormatters } from "@/hooks/use-formatters";
 import type { IsoMonth } from "@/lib/dates/iso-month";
 import { openImport, openTopExpenses, openTransactionList } from "@/lib/navigation";
 import { type AnalysisScope, getPeriodFilter } from "@/lib/reports/analysis-scope";
 import type { OverviewReport } from "@/lib/reports/overview-report";
-import { CategoryInsight } from "./category-insight";
 import { MissingRatesBanner } from "./missing-rates-banner";
 import { MonthCard } from "./month-card";
 import { SpendingBreakdown } from "./spending-breakdown";
+import { useCategoryInsight } from "./use-category-insight";
 
 function NoSpendingState({ scope }: { scope: AnalysisScope }): ReactNode {
   const { t } = useTranslation();
@@ -41,13 +42,11 @@ function NoSpendingState({ scope }: { scope: AnalysisScope }): ReactNode {
   );
 }
 
-function SpendingSections({ report }: { report: OverviewReport }): ReactNode {
+function PaymentSections({ report }: { report: OverviewReport }): ReactNode {
   const { t } = useTranslation();
   const { month, accountId } = report.scope;
   return (
     <>
-      <SpendingBreakdown report={report} />
-      <UncategorisedNotice />
       <SectionHeader
         title={t("overview.topExpenses")}
         action={{ label: t("common.seeAll"), onPress: () => openTopExpenses({ month, accountId }) }}
@@ -72,19 +71,25 @@ function SpendingSections({ report }: { report: OverviewReport }): ReactNode {
 type OverviewContentProps = { report: OverviewReport; onSelectMonth: (month: IsoMonth) => void };
 
 export function OverviewContent({ report, onSelectMonth }: OverviewContentProps): ReactNode {
+  const insight = useCategoryInsight(report);
+  const transferNotice = useTransferNotice();
+  const uncategorisedNotice = useUncategorisedNotice();
+  const recurringNotices = useRecurringNotices();
+  const hasSpending = report.summary.paymentCount > 0;
   return (
     <>
       <MissingRatesBanner currencies={report.currenciesWithoutRate} />
       <MonthCard report={report} onSelectMonth={onSelectMonth} />
       <CoverageNotes scope={report.scope} />
-      <TransferNotice />
-      <RecurringNotice />
-      <CategoryInsight report={report} />
-      {report.summary.paymentCount > 0 ? (
-        <SpendingSections report={report} />
+      {/* Only what explains the month's figure comes before the donut. */}
+      <NoticeCard notices={[insight, transferNotice]} />
+      {hasSpending ? (
+        <SpendingBreakdown report={report} />
       ) : (
         <NoSpendingState scope={report.scope} />
       )}
+      <NoticeCard notices={[uncategorisedNotice, ...recurringNotices]} />
+      {hasSpending && <PaymentSections report={report} />}
     </>
   );
 }

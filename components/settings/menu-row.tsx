@@ -19,13 +19,8 @@ export function MenuRow({ icon, title, value, isWarning, onPress }: MenuRowProps
     <ListRow
       title={title}
       leading={<IconTile icon={icon} size="small" />}
-      value={
-        isWarning ? (
-          <Badge tone="warning" label={value} />
-        ) : (
-          <Text tone="mutedForeground">{value}</Text>
-        )
-      }
+      value={isWarning && <Badge tone="warning" label={value} />}
+      trailing={!isWarning && <Text tone="mutedForeground">{value}</Text>}
       isMultiline
       hasChevron
       onPress={onPress}

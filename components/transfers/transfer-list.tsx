@@ -41,6 +41,7 @@ function TransferSummary({ pairs, actions }: TransferSummaryProps): ReactNode {
         </Text>
         {pairs.length > 1 && (
           <Button
+            isCompact
             label={t("transfers.excludeAll")}
             onPress={() => actions.excludePairs(pairs)}
             className="mt-3"

@@ -3,9 +3,12 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { Dialog, Portal } from "react-native-paper";
+import { usePalette } from "@/hooks/use-theme";
 import { RADII } from "@/lib/theme/tokens";
 import { Button } from "./button";
 import { Text } from "./text";
+
+const DIALOG_STYLE = { borderRadius: RADII.sheet, borderWidth: 1, maxHeight: "90%" } as const;
 
 type ConfirmDialogProps = {
   title: string;
@@ -24,32 +27,32 @@ type ConfirmDialogProps = {
 export function ConfirmDialog(props: ConfirmDialogProps): ReactNode {
   const { title, message, confirmLabel, cancelLabel, isLoading, onConfirm, onCancel } = props;
   const { t } = useTranslation();
+  const borderColor = usePalette().border;
   return (
     <Portal>
-      <Dialog visible onDismiss={onCancel} style={{ borderRadius: RADII.sheet, maxHeight: "90%" }}>
-        <ScrollView role="alertdialog" aria-label={title} bounces={false}>
-          <View className="gap-2 px-6 pb-6">
+      <Dialog visible onDismiss={onCancel} style={[DIALOG_STYLE, { borderColor }]}>
+        <View role="alertdialog" aria-modal aria-label={title} className="shrink gap-5 px-6 pb-6">
+          {/* Only the text scrolls, so the buttons stay in view under large text. */}
+          <ScrollView bounces={false} contentContainerClassName="gap-2">
             <Text role="heading" variant="section">
               {title}
             </Text>
-            <Text tone="mutedForeground" className="pb-3">
-              {message}
-            </Text>
-            <View className={cx("gap-2", props.isCancelFirst && "flex-col-reverse")}>
-              <Button
-                variant="destructive"
-                label={confirmLabel}
-                isLoading={isLoading}
-                onPress={onConfirm}
-              />
-              <Button
-                variant="secondary"
-                label={cancelLabel ?? t("common.cancel")}
-                onPress={onCancel}
-              />
-            </View>
+            <Text tone="mutedForeground">{message}</Text>
+          </ScrollView>
+          <View className={cx("gap-2", props.isCancelFirst && "flex-col-reverse")}>
+            <Button
+              variant="destructive"
+              label={confirmLabel}
+              isLoading={isLoading}
+              onPress={onConfirm}
+            />
+            <Button
+              variant="secondary"
+              label={cancelLabel ?? t("common.cancel")}
+              onPress={onCancel}
+            />
           </View>
-        </ScrollView>
+        </View>
       </Dialog>
     </Portal>
   );

@@ -34,7 +34,9 @@ export function EmptyState({
       <Text tone="mutedForeground" className="max-w-80 text-center">
         {message}
       </Text>
-      {action && <Button label={action.label} onPress={action.onPress} className="mt-4 min-w-48" />}
+      {action && (
+        <Button label={action.label} onPress={action.onPress} className="mt-4 w-full max-w-64" />
+      )}
     </View>
   );
 }

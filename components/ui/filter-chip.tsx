@@ -40,7 +40,13 @@ export function FilterChip(props: FilterChipProps): ReactNode {
           !isRemovable && "pr-3",
         )}
       >
-        <Text variant="captionStrong" tone={tone} numberOfLines={1} className="max-w-48 shrink">
+        <Text
+          variant="captionStrong"
+          tone={tone}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.5}
+          className="max-w-48 shrink"
+        >
           {label}
         </Text>
         {!isToggle && !isRemovable && <Icon icon={ChevronDown} size={15} tone={tone} />}

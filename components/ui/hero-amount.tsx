@@ -2,15 +2,13 @@ import type { ReactNode } from "react";
 import { Text as NativeText, useWindowDimensions } from "react-native";
 import { useFormatters } from "@/hooks/use-formatters";
 import { usePalette } from "@/hooks/use-theme";
+import { estimateTextWidth } from "@/lib/theme/estimate-text-width";
+import { CARD_INSET } from "@/lib/theme/tokens";
 import type { Tone } from "./text";
 
 const DEFAULT_FONT_SIZE = 38;
 const FRACTION_SCALE = 0.58;
 const LINE_HEIGHT_SCALE = 1.21;
-/** The mean width of a bold digit or sign, relative to the font size. */
-const CHARACTER_WIDTH_SCALE = 0.62;
-/** The screen margins plus a card's border and padding. */
-const CARD_INSET = 74;
 
 type HeroAmountProps = {
   amountMinor: number;
@@ -28,8 +26,9 @@ export function HeroAmount(props: HeroAmountProps): ReactNode {
   const { width, fontScale } = useWindowDimensions();
   const { whole, fraction, suffix } = useFormatters().splitMoney(amountMinor, currency);
   const signedWhole = isSigned && amountMinor > 0 ? `+${whole}` : whole;
-  const characterCount = signedWhole.length + (fraction + suffix).length * FRACTION_SCALE;
-  const fittingSize = (width - CARD_INSET) / (characterCount * CHARACTER_WIDTH_SCALE);
+  const relativeWidth =
+    estimateTextWidth(signedWhole) + estimateTextWidth(fraction + suffix) * FRACTION_SCALE;
+  const fittingSize = (width - CARD_INSET) / relativeWidth;
   const fontSize = Math.floor(Math.min(DEFAULT_FONT_SIZE * fontScale, fittingSize));
   return (
     <NativeText

@@ -42,8 +42,8 @@ type HeaderProps = { title?: string; accessory?: ReactNode };
 
 export function TabHeader({ title, accessory }: HeaderProps): ReactNode {
   return (
-    <View className="min-h-16 flex-row items-center justify-between gap-3 px-5 pt-3 pb-2">
-      <Text role="heading" variant="title">
+    <View className="min-h-16 flex-row flex-wrap items-center justify-between gap-x-3 px-5 pt-3 pb-2">
+      <Text role="heading" variant="title" className="py-1.5">
         {title}
       </Text>
       {accessory}
@@ -59,16 +59,19 @@ type StackHeaderProps = HeaderProps & {
 export function StackHeader({ title, accessory, leading }: StackHeaderProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <View className="min-h-16 flex-row items-center pt-3 pr-5 pb-2 pl-2">
+    <View className="min-h-16 flex-row items-start pt-3 pr-5 pb-2 pl-2">
       {leading ?? <IconButton icon={ChevronLeft} label={t("common.back")} onPress={goBack} />}
-      <View className="flex-1 pr-3">
-        {title !== undefined && (
-          <Text role="heading" variant="section" numberOfLines={2} maxFontSizeMultiplier={1.4}>
-            {title}
-          </Text>
-        )}
+      {/* The accessory wraps below a title that it would otherwise break in mid-word. */}
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
+        <View className="min-h-11 max-w-full justify-center">
+          {title !== undefined && (
+            <Text role="heading" variant="section" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+              {title}
+            </Text>
+          )}
+        </View>
+        {accessory}
       </View>
-      {accessory}
     </View>
   );
 }

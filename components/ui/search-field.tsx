@@ -33,12 +33,13 @@ export function SearchField({ placeholder, value, onChange }: SearchFieldProps):
         autoCorrect={false}
         returnKeyType="search"
         keyboardAppearance={useAppColorScheme()}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={1.5}
         style={{
           flex: 1,
           minWidth: 0,
           minHeight: 46,
           padding: 0,
+          paddingRight: 6,
           color: palette.foreground,
           fontFamily: FONT_FAMILIES.regular,
           fontSize: 15,

@@ -7,8 +7,8 @@ type SectionHeaderProps = { title: string; action?: { label: string; onPress: ()
 /** The title of a main section, with an optional link such as "See all". */
 export function SectionHeader({ title, action }: SectionHeaderProps): ReactNode {
   return (
-    <View className="-mb-2 min-h-11 flex-row items-center justify-between gap-3 px-1">
-      <Text role="heading" variant="section" className="shrink">
+    <View className="-mb-2 min-h-11 flex-row flex-wrap items-center justify-between gap-x-3 px-1">
+      <Text role="heading" variant="section" className="shrink py-2.5">
         {title}
       </Text>
       {action && (

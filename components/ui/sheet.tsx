@@ -112,7 +112,7 @@ export function Sheet(props: SheetProps): ReactNode {
           style={{ paddingBottom: bottom + 16 }}
         >
           <View className="-mb-1 -mr-3 flex-row items-center pt-1">
-            <Text role="heading" variant="section" className="flex-1">
+            <Text role="heading" variant="section" maxFontSizeMultiplier={1.6} className="flex-1">
               {title}
             </Text>
             <IconButton

@@ -39,14 +39,44 @@ export function SummarySkeleton(): ReactNode {
       <Card className="gap-3">
         <Skeleton className="h-3 w-16" />
         <Skeleton className="h-9 w-44" />
-        <View className="flex-row items-end gap-2 pt-4">
+        <View className="flex-row h-32 items-end gap-2">
           {[...BAR_HEIGHTS.entries()].map(([position, height]) => (
             <View key={position} className="flex-1 rounded-md bg-muted" style={{ height }} />
           ))}
         </View>
-        <Skeleton className="mt-4 h-9 w-full" />
+        <Skeleton className="mt-8 h-10 w-full" />
       </Card>
       <ListSkeleton rowCount={4} />
     </View>
+  );
+}
+
+/** The shape of a card with a large figure above a list. */
+export function TotalSkeleton(): ReactNode {
+  return (
+    <>
+      <Card className="gap-3">
+        <Skeleton className="h-3 w-36" />
+        <Skeleton className="h-9 w-32" />
+        <Skeleton className="mt-4 h-10 w-full" />
+      </Card>
+      <Skeleton className="mt-3 ml-1 h-3 w-20" />
+      <ListSkeleton rowCount={5} />
+    </>
+  );
+}
+
+/** The shape of an icon, a name and a large figure above a short list. */
+export function DetailSkeleton(): ReactNode {
+  return (
+    <>
+      <View className="items-center gap-3 pb-2">
+        <Skeleton className="h-14 w-14" />
+        <Skeleton className="h-4 w-32" />
+        <Skeleton className="h-8 w-40" />
+        <Skeleton className="h-3 w-44" />
+      </View>
+      <ListSkeleton rowCount={3} />
+    </>
   );
 }

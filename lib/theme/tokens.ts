@@ -49,6 +49,9 @@ export const RADII = { tile: 12, button: 16, card: 20, sheet: 28 } as const;
 
 export const SCREEN_MARGIN = 20;
 
+/** The width that a card's content loses to the screen margins and its own border and padding. */
+export const CARD_INSET = 74;
+
 export const ANIMATION_DURATION_MS = 300;
 
 /** Returns `hexColor` (#RRGGBB) with `opacity` from 0 to 1. */

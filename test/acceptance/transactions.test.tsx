@@ -13,7 +13,7 @@ describe("acceptance", () => {
     renderApp({ connection, url: "/transactions" });
 
     await pressControl("−€5.63");
-    await pressControl("Suggested from the description");
+    await pressControl("Sorted automatically");
     await pressControl("Eating out", "radio");
     expect(screen.getByRole("switch", { name: /Apply to similar/ })).toBeChecked();
     await pressControl("Save");

@@ -5,9 +5,9 @@ import { AccountFilterChip } from "@/components/accounts/account-filter-chip";
 import { FirstImportPrompt } from "@/components/overview/first-import-prompt";
 import { MonthSelector } from "@/components/overview/month-selector";
 import { OverviewContent } from "@/components/overview/overview-content";
+import { OverviewSkeleton } from "@/components/overview/overview-skeleton";
 import { QueryView } from "@/components/ui/query-view";
 import { Screen, ScrollContent, TabHeader } from "@/components/ui/screen";
-import { SummarySkeleton } from "@/components/ui/skeleton";
 import { useOverviewReport } from "@/hooks/use-reports";
 import type { IsoMonth } from "@/lib/dates/iso-month";
 import { selectMonth } from "@/lib/reports/analysis-scope";
@@ -37,7 +37,7 @@ export default function OverviewRoute(): ReactNode {
     <Screen header={<TabHeader title={t("common.tabs.index")} accessory={accountChip} />}>
       {scope && <MonthSelector scope={scope} onSelect={handleSelectMonth} />}
       <ScrollContent>
-        <QueryView query={query} skeleton={<SummarySkeleton />}>
+        <QueryView query={query} skeleton={<OverviewSkeleton />}>
           {(report) =>
             report ? (
               <OverviewContent report={report} onSelectMonth={handleSelectMonth} />

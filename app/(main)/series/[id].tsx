@@ -6,7 +6,7 @@ import { SeriesContent, SeriesFooter } from "@/components/recurring/series-conte
 import { EmptyState } from "@/components/ui/empty-state";
 import { QueryView } from "@/components/ui/query-view";
 import { Screen, ScrollContent, StackHeader } from "@/components/ui/screen";
-import { SummarySkeleton } from "@/components/ui/skeleton";
+import { DetailSkeleton } from "@/components/ui/skeleton";
 import { useSeriesDetail } from "@/hooks/use-recurring-series";
 import { useToday } from "@/hooks/use-today";
 import { goBack } from "@/lib/navigation";
@@ -25,7 +25,7 @@ export default function SeriesRoute(): ReactNode {
   return (
     <Screen header={<StackHeader />} footer={hasFooter && <SeriesFooter series={series} />}>
       <ScrollContent>
-        <QueryView query={query} skeleton={<SummarySkeleton />}>
+        <QueryView query={query} skeleton={<DetailSkeleton />}>
           {() =>
             series ? (
               <SeriesContent series={series} />
@@ -34,7 +34,7 @@ export default function SeriesRoute(): ReactNode {
                 icon={Repeat}
                 title={t("recurring.series.missingTitle")}
                 message={t("recurring.series.missingMessage")}
-                action={{ label: t("common.back"), onPress: goBack }}
+                action={{ label: t("common.goBack"), onPress: goBack }}
               />
             )
           }

@@ -2,10 +2,11 @@ import { useLocalSearchParams } from "expo-router";
 import SearchX from "lucide-react-native/icons/search-x";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { DetailContent, DetailSkeleton } from "@/components/transactions/detail/detail-content";
+import { DetailContent } from "@/components/transactions/detail/detail-content";
 import { EmptyState } from "@/components/ui/empty-state";
 import { QueryView } from "@/components/ui/query-view";
 import { Screen, ScrollContent, StackHeader } from "@/components/ui/screen";
+import { DetailSkeleton } from "@/components/ui/skeleton";
 import { useDeleteWithUndo, useTransactionDetail } from "@/hooks/use-transaction";
 import { goBack } from "@/lib/navigation";
 
@@ -22,7 +23,7 @@ export default function TransactionRoute(): ReactNode {
       icon={SearchX}
       title={t("transactions.detail.missing.title")}
       message={t("transactions.detail.missing.message")}
-      action={{ label: t("transactions.detail.missing.action"), onPress: goBack }}
+      action={{ label: t("common.goBack"), onPress: goBack }}
     />
   );
   return (

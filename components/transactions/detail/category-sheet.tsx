@@ -8,6 +8,7 @@ import { Button } from "@/components/ui/button";
 import { Sheet } from "@/components/ui/sheet";
 import { SwitchRow } from "@/components/ui/switch-row";
 import { useCategorizeWithUndo, useSimilarTransactions } from "@/hooks/use-categorize-transaction";
+import { useHasLargeText } from "@/hooks/use-theme";
 import { sumBy } from "@/lib/collections";
 import type { Transaction } from "@/lib/db/schema/transactions";
 
@@ -15,9 +16,11 @@ import type { Transaction } from "@/lib/db/schema/transactions";
 const CONTROLS_HEIGHT = 290;
 
 /** The grid scrolls within this height, so that Save stays in view on a small phone. */
-function useMaxGridHeight(): number {
+function useMaxGridHeight(): number | undefined {
   const { top, bottom } = useSafeAreaInsets();
-  return useWindowDimensions().height - top - bottom - CONTROLS_HEIGHT;
+  const { height } = useWindowDimensions();
+  // Large controls would leave the grid no room, so the whole sheet scrolls instead.
+  return useHasLargeText() ? undefined : height - top - bottom - CONTROLS_HEIGHT;
 }
 
 /** Says what "Apply to similar" changes. Undefined until the transactions are counted. */

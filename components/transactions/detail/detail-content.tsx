@@ -3,10 +3,8 @@ import Trash from "lucide-react-native/icons/trash";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
-import { ListSkeleton, Skeleton } from "@/components/ui/skeleton";
 import type { TransactionDetail } from "@/lib/db/transactions";
 import { DetailSummary } from "./detail-summary";
 import { EditCard } from "./edit-card";
@@ -40,20 +38,6 @@ export function DetailContent({ detail, isDeleting, onDelete }: DetailContentPro
         isLoading={isDeleting}
         onPress={onDelete}
       />
-    </>
-  );
-}
-
-export function DetailSkeleton(): ReactNode {
-  return (
-    <>
-      <View className="items-center gap-3 pb-2">
-        <Skeleton className="h-14 w-14" />
-        <Skeleton className="h-4 w-32" />
-        <Skeleton className="h-8 w-40" />
-        <Skeleton className="h-3 w-44" />
-      </View>
-      <ListSkeleton rowCount={3} />
     </>
   );
 }

@@ -28,11 +28,7 @@ export function EditCard({
           title={t("common.category")}
           subtitle={t(`transactions.detail.source.${isUnsorted ? "none" : categorySource}`)}
           isMultiline
-          value={
-            <Text variant="rowTitle" className="max-w-36">
-              {category.name}
-            </Text>
-          }
+          value={<Text variant="rowTitle">{category.name}</Text>}
           hasChevron
           onPress={() => setOpenEditor("category")}
         />

@@ -5,21 +5,24 @@ import { ListCard } from "@/components/ui/card";
 import { GroupLabel } from "@/components/ui/section-header";
 import { Text } from "@/components/ui/text";
 import { useFormatters } from "@/hooks/use-formatters";
+import { useHasLargeText } from "@/hooks/use-theme";
 import { toIsoDate } from "@/lib/dates/iso-date";
 import type { TransactionDetail } from "@/lib/db/transactions";
 
 type FactRowProps = { label: string; value: string; caption?: string };
 
 function FactRow({ label, value, caption }: FactRowProps): ReactNode {
+  const hasLargeText = useHasLargeText();
+  const alignment = hasLargeText ? "text-left" : "text-right";
   return (
-    <View accessible className="min-h-[52px] flex-row items-center gap-4 px-4 py-3">
+    <View accessible className="flex-row flex-wrap items-center gap-x-4 p-4">
       <Text tone="mutedForeground">{label}</Text>
-      <View className="flex-1">
-        <Text variant="rowTitle" className="text-right">
+      <View className={hasLargeText ? "w-full" : "flex-1"}>
+        <Text variant="rowTitle" className={alignment}>
           {value}
         </Text>
         {caption !== undefined && (
-          <Text variant="caption" tone="mutedForeground" className="text-right">
+          <Text variant="caption" tone="mutedForeground" className={alignment}>
             {caption}
           </Text>
         )}

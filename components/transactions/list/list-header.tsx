@@ -8,6 +8,7 @@ import { ListRow } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
 import { useCategory } from "@/hooks/use-categories";
 import { useFormatters } from "@/hooks/use-formatters";
+import { useHasLargeText } from "@/hooks/use-theme";
 import type { TransactionFilter } from "@/lib/db/transaction-filter";
 import type { TransactionTotals } from "@/lib/db/transaction-list";
 import { openCategory, openMerchant } from "@/lib/navigation";
@@ -24,6 +25,7 @@ type ListHeaderProps = {
 function Totals({ totals }: { totals: TransactionTotals }): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
+  const hasLargeText = useHasLargeText();
   const { transactionCount, spendingMinor, incomeMinor, unconvertedCount } = totals;
   const amounts = [
     spendingMinor > 0 && t("transactions.totals.out", { amount: formatMoney(spendingMinor) }),
@@ -36,7 +38,7 @@ function Totals({ totals }: { totals: TransactionTotals }): ReactNode {
           {t("common.transactionCount", { count: transactionCount })}
         </Text>
         <Text variant="caption" tone="mutedForeground" className="shrink">
-          {amounts.filter(Boolean).join(" · ")}
+          {amounts.filter(Boolean).join(hasLargeText ? "\n" : " · ")}
         </Text>
       </View>
       {unconvertedCount > 0 && (

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { CategoryTile } from "@/components/categories/category-tile";
 import { Icon } from "@/components/ui/icon";
-import { ListRow } from "@/components/ui/list-row";
+import { ListRow, RowValue } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
 import { useBaseCurrency } from "@/hooks/use-base-currency";
 import { useFormatters } from "@/hooks/use-formatters";
@@ -21,21 +21,14 @@ function RowAmount({ transaction }: RowProps): ReactNode {
   const isConverted = currency !== useBaseCurrency() && baseAmountMinor !== null;
   const originalAmount = formatSignedMoney(amountMinor, currency);
   const countedTone = amountMinor > 0 ? "positive" : "foreground";
+  const conversionCaption = isConverted ? originalAmount : undefined;
   return (
-    <>
-      <Text
-        variant="amount"
-        tone={excluded ? "mutedForeground" : countedTone}
-        className={excluded ? "line-through" : undefined}
-      >
-        {isConverted ? formatSignedMoney(baseAmountMinor) : originalAmount}
-      </Text>
-      {(excluded || isConverted) && (
-        <Text variant="caption" tone="mutedForeground">
-          {excluded ? t("transactions.excluded") : originalAmount}
-        </Text>
-      )}
-    </>
+    <RowValue
+      text={isConverted ? formatSignedMoney(baseAmountMinor) : originalAmount}
+      tone={excluded ? "mutedForeground" : countedTone}
+      isStruckThrough={excluded}
+      caption={excluded ? t("transactions.excluded") : conversionCaption}
+    />
   );
 }
 

@@ -3,10 +3,11 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 import { CategoryGrid } from "@/components/categories/category-grid";
-import { ListCard } from "@/components/ui/card";
+import { Card, ListCard } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { ListRow, RowValue } from "@/components/ui/list-row";
 import { GroupLabel } from "@/components/ui/section-header";
+import { ListSkeleton, Skeleton } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { useFormatters } from "@/hooks/use-formatters";
 import type { MerchantSorting } from "@/hooks/use-merchant-sorting";
@@ -80,6 +81,21 @@ export function MerchantQueue({
           </ListCard>
         </>
       )}
+    </>
+  );
+}
+
+export function MerchantQueueSkeleton(): ReactNode {
+  return (
+    <>
+      <Skeleton className="mx-1 mt-1 h-3 w-40" />
+      <Skeleton className="mx-1 h-1.5" />
+      <Card className="gap-3">
+        <Skeleton className="h-5 w-44" />
+        <Skeleton className="h-3 w-3/5" />
+        <Skeleton className="mt-3 h-80" />
+      </Card>
+      <ListSkeleton rowCount={2} />
     </>
   );
 }

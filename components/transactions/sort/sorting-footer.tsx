@@ -48,13 +48,13 @@ export function SortingFooter({ sorting }: { sorting: MerchantSorting }): ReactN
           label={t("common.undo")}
           isDisabled={!lastStep}
           onPress={undoLastStep}
-          className="flex-1"
+          className="min-w-[45%] grow"
         />
         <Button
           variant={isAllSorted ? "primary" : "secondary"}
           label={t(currentMerchant ? "transactions.sort.skip" : "transactions.sort.done")}
           onPress={currentMerchant ? skipMerchant : goBack}
-          className="flex-1"
+          className="min-w-[45%] grow"
         />
       </View>
     </>

@@ -1,16 +1,14 @@
 import { router } from "expo-router";
 import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
-import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ListCard } from "@/components/ui/card";
 import { IconTile } from "@/components/ui/icon-tile";
-import { ListRow } from "@/components/ui/list-row";
+import type { Notice } from "@/components/ui/notice-card";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useTransferSuggestions } from "@/hooks/use-transfers";
 import { sumBy } from "@/lib/collections";
 
 /** Says how much the suggested pairs add to the totals, until the user has decided on each. */
-export function TransferNotice(): ReactNode {
+export function useTransferNotice(): Notice | null {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const suggestions = useTransferSuggestions().data ?? [];
@@ -18,20 +16,13 @@ export function TransferNotice(): ReactNode {
   if (count === 0) return null;
 
   const totalMinor = sumBy(suggestions, (pair) => pair.baseAmountMinor ?? 0);
-  return (
-    <ListCard>
-      <ListRow
-        leading={<IconTile icon={ArrowLeftRight} />}
-        title={t("transfers.notice.title", { count })}
-        subtitle={
-          totalMinor > 0
-            ? t("transfers.notice.detail", { count, amount: formatMoney(totalMinor) })
-            : t("transfers.notice.detailWithoutRate")
-        }
-        isMultiline
-        hasChevron
-        onPress={() => router.push("/transfers")}
-      />
-    </ListCard>
-  );
+  return {
+    leading: <IconTile icon={ArrowLeftRight} />,
+    title: t("transfers.notice.title", { count }),
+    subtitle:
+      totalMinor > 0
+        ? t("transfers.notice.detail", { amount: formatMoney(totalMinor) })
+        : t("transfers.notice.detailWithoutRate"),
+    onPress: () => router.push("/transfers"),
+  };
 }
