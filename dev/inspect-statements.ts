@@ -8,6 +8,7 @@ import type { Session } from "@/lib/db/database";
 import { categories } from "@/lib/db/schema/categories";
 import { recurringSeries } from "@/lib/db/schema/recurring";
 import { transactions } from "@/lib/db/schema/transactions";
+import type { PreparedRow } from "@/lib/import/prepared-import";
 import { completeOnboarding } from "@/lib/use-cases/complete-onboarding";
 import statementMessages from "@/locales/en/statement.json";
 import { createAccount, createContext } from "./create-context";
@@ -16,10 +17,16 @@ import { openNodeConnection } from "./node-connection";
 
 const DEFAULT_CURRENCY = "EUR";
 
-async function readStoredRecords(session: Session): Promise<object> {
-  const { id, date, amountMinor, currency, description, normalizedMerchant } = transactions;
-  const rows = await session
+/** Returns the stored transactions in the order of `importedRows`, which is that of the file. */
+async function readStoredRecords(
+  session: Session,
+  importedRows: readonly PreparedRow[],
+): Promise<object> {
+  const { fingerprint, date, amountMinor, currency, description, normalizedMerchant } =
+    transactions;
+  const storedRows = await session
     .select({
+      fingerprint,
       seriesId: transactions.recurringSeriesId,
       date,
       amountMinor,
@@ -29,11 +36,12 @@ async function readStoredRecords(session: Session): Promise<object> {
       categoryKey: categories.key,
     })
     .from(transactions)
-    .innerJoin(categories, eq(categories.id, transactions.categoryId))
-    .orderBy(id);
+    .innerJoin(categories, eq(categories.id, transactions.categoryId));
+  const rowsByFingerprint = new Map(storedRows.map((row) => [row.fingerprint, row]));
+  const rows = importedRows.flatMap((row) => rowsByFingerprint.get(row.fingerprint) ?? []);
   const seriesRows = await session.select().from(recurringSeries);
   return {
-    transactions: rows.map(({ seriesId, ...transaction }) => transaction),
+    transactions: rows.map(({ seriesId, fingerprint, ...transaction }) => transaction),
     recurringSeries: seriesRows.map((series) => ({
       cadence: series.cadence,
       isSubscription: series.isSubscription,
@@ -54,13 +62,13 @@ async function inspectStatement(filePath: string, currency: string): Promise<obj
   if (!result.ok) {
     return { status: "rejected", message: statementMessages.readErrors[result.errorCode] };
   }
-  const { questions, statement } = result.value;
+  const { questions, statement, batch } = result.value;
   return {
     status: "imported",
     questions: questions.map(({ kind }) => kind),
     errorCount: statement.errors.length,
     skippedCount: statement.skipped.length,
-    ...(await context.database.read(readStoredRecords)),
+    ...(await context.database.read((session) => readStoredRecords(session, batch.rows))),
   };
 }
 
