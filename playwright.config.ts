@@ -10,12 +10,17 @@ export default defineConfig({
   timeout: 300_000,
   expect: { timeout: 30_000 },
   workers: 2,
+  fullyParallel: true,
   reporter: "list",
-  projects: [{ name: "e2e", testDir: "test/e2e", testMatch: "*.spec.ts" }],
+  projects: [
+    { name: "e2e", testDir: "test/e2e", testMatch: "*.spec.ts" },
+    { name: "screenshots", testDir: "test/screenshots", testMatch: "*.spec.ts", timeout: 900_000 },
+  ],
   use: {
     baseURL,
     viewport: { width: 390, height: 844 },
     hasTouch: true,
+    isMobile: true,
     locale: "en-GB",
     actionTimeout: 30_000,
     launchOptions: { executablePath: findChromium() },

@@ -1,7 +1,16 @@
+import { router } from "expo-router";
 import { TextInput } from "react-native";
+import { emulateFontScale } from "./emulate-font-scale";
+
+declare global {
+  /** Lets a browser test open a route without a page load. */
+  var previewRouter: typeof router;
+}
 
 const PREVIEW_STYLES = [
   "input:focus, textarea:focus { outline: none }",
+  // Yoga lets a text shrink below its longest word.
+  ":where(div) { min-width: 0 }",
   "* { scrollbar-width: none }",
   // The web stack hides a covered screen with display: none, which resets its lists' scroll position.
   '[aria-hidden="true"][style*="display: none"] { display: flex !important; visibility: hidden }',
@@ -32,4 +41,8 @@ export function prepareBrowser(): void {
   style.textContent = PREVIEW_STYLES.join("\n");
   document.head.append(style);
   filterBrowserOnlyWarnings();
+
+  globalThis.previewRouter = router;
+  const fontScale = new URLSearchParams(location.search).get("fontScale");
+  if (fontScale) emulateFontScale(Number(fontScale));
 }
