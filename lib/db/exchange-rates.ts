@@ -56,7 +56,7 @@ export async function listForeignCurrencies(session: Session): Promise<ForeignCu
 }
 
 /** Returns the currencies of the stored transactions, in alphabetical order. */
-export function listTransactionCurrencies(session: Session): Promise<string[]> {
+function listTransactionCurrencies(session: Session): Promise<string[]> {
   return listDistinctValues(session, transactions.currency);
 }
 

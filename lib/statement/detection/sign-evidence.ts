@@ -8,6 +8,8 @@ import { type DetectionContext, hasLabel, readSampleEntries } from "./detection-
 
 /** One "Hotel deposit" among dozens of positive card charges is not income. */
 const MAX_POSITIVE_ROWS_PER_INCOME_ROW = 5;
+/** Searching a description for markers is slow, and most rows of a bank account are negative. */
+const RECEIPT_SAMPLE_COUNT = 20;
 
 /** A sampled row with its amount as written, and the direction that a marker gives it. */
 export type WrittenEntry = RowEntry & {
@@ -52,7 +54,7 @@ function hasCardPayment(entries: RowEntry[]): boolean {
 
 /** A card can have more credits than charges in a short period; its issuer then thanks the holder. */
 export function areNegativesBillPayments(entries: RowEntry[]): boolean {
-  const negatives = entries.filter((entry) => !isPositive(entry));
+  const negatives = entries.filter((entry) => !isPositive(entry)).slice(0, RECEIPT_SAMPLE_COUNT);
   const isReceipt = ({ description }: RowEntry) => findMarkers(description).has("paymentReceipt");
   return getMatchRatio(negatives, isReceipt) >= 0.5;
 }
