@@ -1,7 +1,7 @@
 import { DrizzleQueryError } from "drizzle-orm/errors";
 import { drizzle, type SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy";
 
-export type SqlParameter = string | number | null;
+type SqlParameter = string | number | null;
 
 /** One open SQLite connection. `execute` resolves to the result rows, each an array of values. */
 export type SqlConnection = {
