@@ -51,19 +51,6 @@ export async function openStatement(
   return { ok: true, value: { bytes, table, headerSignature, fileCurrency } };
 }
 
-/** Answers given for another account never replace a question about date order or sign. */
-async function detectForAccount(
-  table: StatementTable,
-  options: MappingOptions,
-  task: Task,
-): Promise<MappingDetection> {
-  if (!options.isFromOtherAccount) return detectMapping(table, options, task);
-  const unsavedOptions = { ...options, savedMapping: undefined };
-  const detection = await detectMapping(table, unsavedOptions, createSubtask(task, 0, 0.5));
-  if (detection.questions.some(({ kind }) => kind !== "columns")) return detection;
-  return detectMapping(table, options, createSubtask(task, 0.5, 1));
-}
-
 /** Detects the mapping for one account, reading the file again when its encoding is corrected. */
 export async function mapStatement(
   { bytes, table }: OpenedStatement,
@@ -80,7 +67,7 @@ export async function mapStatement(
       : await readTable(bytes, createSubtask(task, 0, READ_PROGRESS_SHARE), encoding);
   if (!result.ok) return result;
   const detectionTask = createSubtask(task, READ_PROGRESS_SHARE, 1);
-  const detection = await detectForAccount(result.value, options, detectionTask);
+  const detection = await detectMapping(result.value, options, detectionTask);
   return { ok: true, value: { ...detection, table: result.value } };
 }
 

@@ -65,3 +65,16 @@ export async function detectMapping(
   const questions = columnsQuestion ? [columnsQuestion, ...detected.questions] : detected.questions;
   return { mapping: detected.mapping, questions, isSavedMappingApplied: false };
 }
+
+export type FormatDetection = Pick<MappingDetection, "mapping" | "questions">;
+
+/** Keeps the columns of `mapping` and detects their date format, decimal separator and sign. */
+export function detectMappingFormats(
+  table: StatementTable,
+  mapping: ColumnMapping,
+  accountCurrency: string,
+  task: Task,
+): Promise<FormatDetection> {
+  const context = createDetectionContext(table, mapping.headerRowIndex, accountCurrency);
+  return detectFormats(context, { ...mapping, isSignAnswered: false }, undefined, task);
+}

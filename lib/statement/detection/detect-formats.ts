@@ -13,7 +13,7 @@ import { detectDecimalSeparator } from "./detect-decimal-separator";
 import { detectSign } from "./detect-sign";
 import { type DetectionContext, hasLabel, readSampleEntries } from "./detection-context";
 
-type FormatDetection = {
+type DetectedFormats = {
   mapping: ColumnMapping;
   questions: MappingQuestion[];
   /** Whether an amount such as "1.250" may be read a thousand times too large or too small. */
@@ -29,7 +29,7 @@ export async function detectFormats(
   columns: ColumnMapping,
   savedMapping: ColumnMapping | undefined,
   task: Task,
-): Promise<FormatDetection> {
+): Promise<DetectedFormats> {
   const dateFormats = await findDateFormats(context, columns.dateColumn, task);
   const savedFormat = dateFormats.find((format) => format === savedMapping?.dateFormat);
   const dateFormat = savedFormat ?? preselectDateFormat(dateFormats, context.accountCurrency);
