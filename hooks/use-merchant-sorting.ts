@@ -1,8 +1,10 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 import { useState } from "react";
 import {
+  getSortingSummary,
   getUncategorisedSummary,
   listUncategorisedMerchants,
+  type SortingSummary,
   type UncategorisedMerchant,
   type UncategorisedSummary,
 } from "@/lib/db/uncategorised-spending";
@@ -16,7 +18,7 @@ const QUEUE_LENGTH = 20;
 export type SortingStep = { merchant: UncategorisedMerchant; change?: CategoryChange };
 
 export type MerchantSorting = {
-  query: UseQueryResult<{ summary: UncategorisedSummary; merchants: UncategorisedMerchant[] }>;
+  query: UseQueryResult<{ summary: SortingSummary; merchants: UncategorisedMerchant[] }>;
   /** Undefined when every merchant is sorted or skipped. */
   currentMerchant: UncategorisedMerchant | undefined;
   nextMerchants: UncategorisedMerchant[];
@@ -40,7 +42,7 @@ export function useMerchantSorting(): MerchantSorting {
   const skippedKeys = new Set(skips.map(({ merchant }) => merchant.normalizedMerchant));
   const limit = QUEUE_LENGTH + skippedKeys.size;
   const query = useDatabaseQuery(["uncategorisedMerchants", limit], async (session) => ({
-    summary: await getUncategorisedSummary(session),
+    summary: await getSortingSummary(session),
     merchants: await listUncategorisedMerchants(session, limit),
   }));
   const categorize = useUseCase(categorizeMerchant);

@@ -33,6 +33,7 @@ export async function openDatabase(
   // The page size applies only to a new file. Smaller pages slow imports; larger ones slow edits.
   await connection.execute(`pragma page_size = ${PAGE_SIZE_BYTES}`, []);
   await connection.execute(`pragma cache_size = -${CACHE_SIZE_KIBIBYTES}`, []);
+  // Sorting and VACUUM then write no copy of the user's rows to a temporary file.
   await connection.execute("pragma temp_store = memory", []);
   // With foreign keys on, a migration that rebuilds a parent table would delete its child rows.
   await connection.execute("pragma foreign_keys = off", []);

@@ -1,4 +1,5 @@
-import { and, count, desc, sql } from "drizzle-orm";
+import { and, count, countDistinct, desc, sql } from "drizzle-orm";
+import { divideOrZero } from "@/lib/analysis/monthly-total";
 import type { IsoDate } from "@/lib/dates/iso-date";
 import { loadAmountSql } from "./amount-sql";
 import type { Session } from "./database";
@@ -13,6 +14,9 @@ export type UncategorisedSummary = {
   merchantCount: number;
   /** The uncategorised spending of those merchants. */
   sortableMinor: number;
+};
+
+export type SortingSummary = UncategorisedSummary & {
   /** The share of all spending that has a category, from 0 to 1. */
   categorisedShare: number;
 };
@@ -28,21 +32,30 @@ export type UncategorisedMerchant = {
 };
 
 export async function getUncategorisedSummary(session: Session): Promise<UncategorisedSummary> {
-  const { baseAmountMinor, isSpending, spendingMinor } = await loadAmountSql(session);
+  const { isSpending, spendingMinor } = await loadAmountSql(session);
+  const [summary] = await session
+    .select({
+      merchantCount: countDistinct(transactions.normalizedMerchant),
+      sortableMinor: spendingMinor,
+    })
+    .from(transactions)
+    .where(and(IS_UNCATEGORISED, IS_SORTABLE, isSpending));
+  if (!summary) throw new Error("The aggregate query returned no row");
+  return summary;
+}
+
+/** Apart from the summary because it reads every row, and Overview does not need it. */
+export async function getSortingSummary(session: Session): Promise<SortingSummary> {
+  const { spendingMinor } = await loadAmountSql(session);
   // Two statements, so that each reads one covering index.
   const [overall] = await session.select({ spendingMinor }).from(transactions);
   const [uncategorised] = await session
-    .select({
-      spendingMinor,
-      sortableMinor: sql<number>`total(-${baseAmountMinor}) filter (where ${IS_SORTABLE})`,
-      merchantCount: sql<number>`count(distinct ${transactions.normalizedMerchant}) filter (where ${IS_SORTABLE})`,
-    })
+    .select({ spendingMinor })
     .from(transactions)
-    .where(and(IS_UNCATEGORISED, isSpending));
-  if (!overall || !uncategorised) throw new Error("The aggregate query returned no row");
-  const { merchantCount, sortableMinor } = uncategorised;
-  const categorisedShare = 1 - uncategorised.spendingMinor / (overall.spendingMinor || 1);
-  return { merchantCount, sortableMinor, categorisedShare };
+    .where(IS_UNCATEGORISED);
+  const categorisedShare =
+    1 - divideOrZero(uncategorised?.spendingMinor ?? 0, overall?.spendingMinor ?? 0);
+  return { ...(await getUncategorisedSummary(session)), categorisedShare };
 }
 
 /** Returns the `limit` merchants with the most uncategorised spending, largest first. */

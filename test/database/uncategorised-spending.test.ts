@@ -1,7 +1,4 @@
-import {
-  getUncategorisedSummary,
-  listUncategorisedMerchants,
-} from "@/lib/db/uncategorised-spending";
+import { getSortingSummary, listUncategorisedMerchants } from "@/lib/db/uncategorised-spending";
 import { setTransactionExcluded } from "@/lib/use-cases/set-transaction-excluded";
 import { createLearningDatabase } from "../support/learning-database";
 import { createTestDatabase } from "../support/test-database";
@@ -41,7 +38,7 @@ describe("uncategorised spending", () => {
 
     await createRule("zelkova", "health");
 
-    expect(await read(getUncategorisedSummary)).toEqual({
+    expect(await read(getSortingSummary)).toEqual({
       merchantCount: 1,
       sortableMinor: 2000,
       categorisedShare: 0.8,
@@ -51,7 +48,7 @@ describe("uncategorised spending", () => {
   it("has nothing to sort in an empty database", async () => {
     const { read } = await createTestDatabase();
 
-    expect(await read(getUncategorisedSummary)).toEqual({
+    expect(await read(getSortingSummary)).toEqual({
       merchantCount: 0,
       sortableMinor: 0,
       categorisedShare: 1,

@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Text } from "@/components/ui/text";
 import { useFormatters } from "@/hooks/use-formatters";
-import type { UncategorisedSummary } from "@/lib/db/uncategorised-spending";
+import type { SortingSummary } from "@/lib/db/uncategorised-spending";
 
-export function SortingProgress({ summary }: { summary: UncategorisedSummary }): ReactNode {
+export function SortingProgress({ summary }: { summary: SortingSummary }): ReactNode {
   const { t } = useTranslation();
   const { formatPercent } = useFormatters();
   // Rounded down, so that 100% means that nothing is left.
