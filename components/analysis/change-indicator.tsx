@@ -23,7 +23,7 @@ export function useChangeSizeFormatter(): (change: SpendingChange) => string {
       : formatPercent(ratio);
 }
 
-export function getChangeTone({ deltaMinor }: SpendingChange): "negative" | "positive" {
+function getChangeTone({ deltaMinor }: SpendingChange): "negative" | "positive" {
   return deltaMinor > 0 ? "negative" : "positive";
 }
 

@@ -67,6 +67,15 @@ function createRouterTheme(scheme: ColorScheme): Theme {
   };
 }
 
+/** Draws `children` in the dark palette whatever the theme is. */
+export function DarkSchemeView({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <ColorSchemeContext value="dark">
+      <View style={createColorVariables("dark")}>{children}</View>
+    </ColorSchemeContext>
+  );
+}
+
 type ThemeProviderProps = { preference: ThemePreference; children: ReactNode };
 
 export function ThemeProvider({ preference, children }: ThemeProviderProps): ReactNode {

@@ -8,6 +8,7 @@ import { Button } from "@/components/ui/button";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import type { ToastAction } from "@/lib/toast";
+import { DarkSchemeView } from "./theme-provider";
 
 /** Clears the tab bar and its raised button. */
 const BOTTOM_OFFSET = 92;
@@ -21,23 +22,29 @@ function ToastCard({ type, text1, props, isVisible, hide }: ToastCardProps): Rea
   if (!isVisible) return null;
   return (
     <View className="w-full px-5">
-      <View className="min-h-[52px] flex-row items-center gap-3 rounded-button border border-chart-inactive bg-muted pr-1 pl-4">
-        <Icon icon={isError ? CircleAlert : CircleCheck} tone={isError ? "negative" : "positive"} />
-        <Text variant="rowTitle" className="flex-1 py-3 pr-2">
-          {text1}
-        </Text>
-        {action && (
-          <Button
-            variant="ghost"
-            isCompact
-            label={action.label}
-            onPress={() => {
-              hide();
-              action.onPress();
-            }}
+      {/* A light toast would be hard to tell from the cards below it. */}
+      <DarkSchemeView>
+        <View className="min-h-[52px] flex-row items-center gap-3 rounded-button border border-chart-inactive bg-muted pr-1 pl-4">
+          <Icon
+            icon={isError ? CircleAlert : CircleCheck}
+            tone={isError ? "negative" : "positive"}
           />
-        )}
-      </View>
+          <Text variant="rowTitle" maxFontSizeMultiplier={1.3} className="flex-1 py-3 pr-2">
+            {text1}
+          </Text>
+          {action && (
+            <Button
+              variant="ghost"
+              isCompact
+              label={action.label}
+              onPress={() => {
+                hide();
+                action.onPress();
+              }}
+            />
+          )}
+        </View>
+      </DarkSchemeView>
     </View>
   );
 }

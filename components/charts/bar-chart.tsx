@@ -16,7 +16,7 @@ const MIN_COLUMN_COUNT = 6;
 
 const AnimatedRect = Animated.createAnimatedComponent(Rect);
 
-export type Bar = {
+type Bar = {
   key: string;
   value: number;
   /** One or two characters below the bar. */
@@ -24,6 +24,11 @@ export type Bar = {
   accessibilityLabel: string;
   isHighlighted: boolean;
 };
+
+/** The shortest name of a month can be a number and a unit ("12月"), too wide for one column. */
+function removeUnitSuffix(label: string): string {
+  return /^\d+/.exec(label)?.[0] ?? label;
+}
 
 type BarShapeProps = { x: string; width: string; height: number; color: string };
 
@@ -111,7 +116,7 @@ export function BarChart(props: BarChartProps): ReactNode {
               numberOfLines={1}
               ellipsizeMode="clip"
             >
-              {bar.label}
+              {removeUnitSuffix(bar.label)}
             </Text>
           </Pressable>
         ))}

@@ -5,6 +5,7 @@ import { Pressable, View } from "react-native";
 import { Text } from "@/components/ui/text";
 import { useFormatters } from "@/hooks/use-formatters";
 import { usePalette } from "@/hooks/use-theme";
+import { useToday } from "@/hooks/use-today";
 import {
   buildCalendarWeeks,
   type CalendarDay,
@@ -19,15 +20,27 @@ const OPACITY_BY_INTENSITY = [0, 0.18, 0.34, 0.55, 1];
 /** expo-localization counts weekdays from Sunday as 1. */
 const MONDAY = 2;
 
+function FutureDayCell({ date }: { date: IsoDate }): ReactNode {
+  return (
+    <View aria-hidden className="h-11 flex-1 items-center justify-center p-0.5">
+      <Text variant="caption" tone="mutedForeground" maxFontSizeMultiplier={1.5}>
+        {getDayOfMonth(date)}
+      </Text>
+    </View>
+  );
+}
+
 type DayCellProps = { day: CalendarDay; onSelect: (date: IsoDate) => void };
 
 function DayCell({ day, onSelect }: DayCellProps): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
   const { formatDate, formatMoney } = useFormatters();
+  const today = useToday();
   if (!day.isInMonth) return <View className="flex-1 p-0.5" />;
 
   const hasSpending = day.intensity > 0;
+  if (day.date > today && !hasSpending) return <FutureDayCell date={day.date} />;
   const date = formatDate(day.date, "dayMonth");
   const tint = applyOpacity(palette.primary, OPACITY_BY_INTENSITY[day.intensity] ?? 0);
   const spendingTone = day.intensity === MAX_INTENSITY ? "onPrimary" : "foreground";

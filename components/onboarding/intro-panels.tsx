@@ -131,6 +131,7 @@ export function IntroPanels({ onFinish }: { onFinish: () => void }): ReactNode {
         ref={pagerRef}
         horizontal
         pagingEnabled
+        tabIndex={0}
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={16}
         onScroll={handleScroll}

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useFormatters } from "@/hooks/use-formatters";
 import { sumBy } from "@/lib/collections";
+import { applyOpacity } from "@/lib/theme/tokens";
 import {
   findSystemCategory,
   IllustrationCanvas,
@@ -11,6 +12,7 @@ import {
   PaymentCard,
 } from "./illustration-parts";
 
+const DAY_TINT_OPACITY = 0.45;
 const DAYS = Array.from({ length: 14 }, (_, index) => index + 1);
 
 const SUBSCRIPTIONS = [
@@ -42,13 +44,13 @@ const SUBSCRIPTIONS = [
 
 function CalendarDay({ day }: { day: number }): ReactNode {
   const subscription = SUBSCRIPTIONS.find((candidate) => candidate.day === day);
-  const backgroundColor = subscription && findSystemCategory(subscription.categoryKey)?.color;
+  const color = subscription && findSystemCategory(subscription.categoryKey)?.color;
   return (
     <View
       className={cx("h-7 w-7 items-center justify-center rounded-lg", !subscription && "bg-muted")}
-      style={subscription && { backgroundColor }}
+      style={color !== undefined && { backgroundColor: applyOpacity(color, DAY_TINT_OPACITY) }}
     >
-      <IllustrationText variant="micro" tone={subscription ? "onPrimary" : "mutedForeground"}>
+      <IllustrationText variant="micro" tone={subscription ? "foreground" : "mutedForeground"}>
         {day}
       </IllustrationText>
     </View>

@@ -53,7 +53,12 @@ function MonthHeader({ month, lastMonth, onChange }: MonthHeaderProps): ReactNod
     <View className="flex-row items-center">
       {renderStep("previousYear")}
       {renderStep("previousMonth")}
-      <Text aria-live="polite" variant="button" className="flex-1 text-center">
+      <Text
+        aria-live="polite"
+        variant="button"
+        maxFontSizeMultiplier={1.2}
+        className="flex-1 text-center"
+      >
         {formatMonth(month, "long")}
       </Text>
       {renderStep("nextMonth")}

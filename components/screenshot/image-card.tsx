@@ -5,14 +5,16 @@ import { Image, Pressable, View } from "react-native";
 import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
+import { useHasLargeText } from "@/hooks/use-theme";
 
 type ImageCardProps = { imageUri: string; onOpenImage: () => void };
 
 /** A thumbnail of the screenshot beside the request to check every row. */
 export function ImageCard({ imageUri, onOpenImage }: ImageCardProps): ReactNode {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   return (
-    <Card className="flex-row items-center gap-4">
+    <Card className={hasLargeText ? "gap-3" : "flex-row items-center gap-4"}>
       <Pressable
         role="button"
         aria-label={t("screenshot.review.viewImage")}
@@ -24,7 +26,7 @@ export function ImageCard({ imageUri, onOpenImage }: ImageCardProps): ReactNode 
           <Icon icon={Maximize2} size={12} tone="onPrimary" />
         </View>
       </Pressable>
-      <View className="flex-1 gap-1">
+      <View className="shrink gap-1">
         <Text role="heading" variant="button">
           {t("screenshot.review.title")}
         </Text>

@@ -15,6 +15,9 @@ const VARIANTS = {
   ghostDestructive: { className: "", tone: "negative" },
 } satisfies Record<string, { className: string; tone: Tone }>;
 
+/** Stays legible, because a disabled label may say what is still missing. */
+const DISABLED_VARIANT = { className: "bg-muted/60", tone: "mutedForeground" } as const;
+
 type ButtonProps = {
   label: string;
   onPress: () => void;
@@ -32,7 +35,7 @@ type ButtonProps = {
 export function Button(props: ButtonProps): ReactNode {
   const { label, onPress, variant = "primary", isCompact, icon, isDisabled, isLoading } = props;
   const palette = usePalette();
-  const { className, tone } = VARIANTS[variant];
+  const { className, tone } = isDisabled ? DISABLED_VARIANT : VARIANTS[variant];
   return (
     <Pressable
       role="button"
@@ -41,9 +44,8 @@ export function Button(props: ButtonProps): ReactNode {
       disabled={isDisabled || isLoading}
       onPress={onPress}
       className={cx(
-        "flex-row items-center justify-center gap-2 px-4 py-2 active:opacity-70",
-        isCompact ? "min-h-11 rounded-tile" : "min-h-[52px] rounded-button",
-        isDisabled && "opacity-40",
+        "flex-row items-center justify-center gap-2 py-2 active:opacity-70",
+        isCompact ? "min-h-11 rounded-tile px-2.5" : "min-h-[52px] rounded-button px-4",
         className,
         props.className,
       )}

@@ -1,6 +1,7 @@
 import { cx } from "class-variance-authority";
 import type { ReactNode } from "react";
 import { Pressable, useWindowDimensions, View } from "react-native";
+import { useHasLargeText } from "@/hooks/use-theme";
 import { sumBy } from "@/lib/collections";
 import { estimateTextWidth } from "@/lib/theme/estimate-text-width";
 import { CARD_INSET } from "@/lib/theme/tokens";
@@ -22,9 +23,10 @@ function estimateStatWidth({ label, value }: Stat): number {
 
 function StatItem({ stat, isListed }: { stat: Stat; isListed: boolean }): ReactNode {
   const { label, value, tone, onPress } = stat;
-  const classes = isListed
-    ? "flex-row flex-wrap items-center justify-between gap-x-3 py-3"
-    : "py-1";
+  const listedClasses = useHasLargeText()
+    ? "py-2"
+    : "flex-row flex-wrap items-center justify-between gap-x-3 py-3";
+  const classes = isListed ? listedClasses : "py-1";
   const content = (
     <>
       <Text variant="caption" tone="mutedForeground">
