@@ -3,7 +3,7 @@ import { createScreenCapturer } from "./capture-screen";
 import { IMPORT_SCREENS, ONBOARDING_SCREENS } from "./catalogue/import-screens";
 import { ANALYSIS_SCREENS, SETTINGS_SCREENS, TRANSACTION_SCREENS } from "./catalogue/main-screens";
 import { ROUTE_SCREENS } from "./catalogue/route-screens";
-import type { ScreenEntry } from "./catalogue/screen-entry";
+import { type ScreenEntry, setFault } from "./catalogue/screen-entry";
 import { loadApp, visitScreens } from "./visit-screens";
 
 /** `SCREEN=sheet` saves only the screens whose name matches. `--grep` selects tests by title. */
@@ -65,9 +65,7 @@ for (const { name, fault } of FAULTS) {
   test(name, async ({ page }) => {
     const captureFrom = async (firstPath: string, screens: ScreenEntry[]): Promise<void> => {
       await loadApp(page, `${firstPath}?scenario=empty`);
-      await page.evaluate((value) => {
-        globalThis.databaseFault = value;
-      }, fault);
+      await setFault(fault)(page);
       await captureScreens(page, name, screens);
     };
     // The first tab reads its data before the fault is set, so it needs a second page load.

@@ -13,13 +13,21 @@ export const ONBOARDING_SCREENS: ScreenEntry[] = [
 
 export const IMPORT_SCREENS: ScreenEntry[] = [
   { name: "import-source", path: "/import" },
+  { name: "import-file-error", steps: [pickSample(/^File/, "banking-app.png")] },
   { name: "import-account", steps: [pickSample(/^File/, "current-account.csv")] },
   { name: "import-account-error", steps: [chooseNewAccount, pressControl("Continue")] },
-  { name: "import-mapping", steps: submitAccountName },
+  { name: "import-currency-sheet", steps: [pressControl(/^Currency/)] },
+  { name: "import-mapping", steps: [closeSheet, ...submitAccountName] },
   { name: "import-column-sheet", steps: [pressControl(/^Description/)] },
   { name: "import-mapping-options", steps: [closeSheet, pressControl("More options")] },
   { name: "import-review", steps: [pressControl("Looks right")] },
   { name: "import-category-sheet", steps: [pressControl(/^Green Basket/)] },
+  { name: "import-review-no-errors", steps: [closeSheet, pressControl("0 Errors", "tab")] },
+  {
+    name: "import-mapping-question",
+    path: "/import",
+    steps: [pickSample(/^File/, "credit-card.csv"), chooseNewAccount, ...submitAccountName],
+  },
   {
     name: "screenshot-review",
     path: "/import",

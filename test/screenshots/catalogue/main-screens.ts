@@ -1,5 +1,6 @@
-import { closeSheet, fillInput, pressControl, type ScreenEntry } from "./screen-entry";
+import { closeSheet, fillInput, pressControl, type ScreenEntry, setFault } from "./screen-entry";
 
+const NOTE_LABEL = "What was this for?";
 const SEARCH_LABEL = "Search merchant, note or amount";
 
 export const ANALYSIS_SCREENS: ScreenEntry[] = [
@@ -16,6 +17,11 @@ export const ANALYSIS_SCREENS: ScreenEntry[] = [
 ];
 
 export const TRANSACTION_SCREENS: ScreenEntry[] = [
+  { name: "sort-merchants", path: "/sort-merchants" },
+  { name: "transfers", path: "/transfers" },
+  { name: "recurring", path: "/recurring" },
+  { name: "series", steps: [pressControl(/^Streamflix/)] },
+  { name: "series-to-review", path: "/recurring", steps: [pressControl(/^Tunebox/)] },
   { name: "transactions", path: "/transactions" },
   { name: "transactions-category-sheet", steps: [pressControl("Category")] },
   { name: "transactions-direction-sheet", steps: [closeSheet, pressControl("Direction")] },
@@ -27,10 +33,15 @@ export const TRANSACTION_SCREENS: ScreenEntry[] = [
   },
   { name: "transaction-category-sheet", steps: [pressControl(/^Category/)] },
   { name: "transaction-note-sheet", steps: [closeSheet, pressControl(/^Note/)] },
-  { name: "sort-merchants", path: "/sort-merchants" },
-  { name: "transfers", path: "/transfers" },
-  { name: "recurring", path: "/recurring" },
-  { name: "series", steps: [pressControl(/^Streamflix/)] },
+  {
+    name: "transaction-note-save-error",
+    steps: [fillInput(NOTE_LABEL, "Shared"), setFault("fail_writes"), pressControl("Save")],
+  },
+  { name: "transaction-discard-dialog", steps: [setFault(undefined), pressControl("Close")] },
+  {
+    name: "transaction-deleted-toast",
+    steps: [pressControl("Discard"), pressControl("Delete transaction")],
+  },
 ];
 
 export const SETTINGS_SCREENS: ScreenEntry[] = [

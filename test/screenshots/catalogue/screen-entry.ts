@@ -1,4 +1,5 @@
 import type { Page } from "@playwright/test";
+import type { DatabaseFault } from "@/dev/database-faults";
 
 export type Step = (page: Page) => Promise<void>;
 
@@ -27,6 +28,13 @@ export function pickSample(name: RegExp, fileName: string): Step {
     await pressControl(name)(page);
     await (await fileChooser).setFiles(`dev/samples/${fileName}`);
   };
+}
+
+export function setFault(fault: DatabaseFault | undefined): Step {
+  return (page) =>
+    page.evaluate((value) => {
+      globalThis.databaseFault = value;
+    }, fault);
 }
 
 /** Closes the top sheet, and waits until it has left the screen. */
