@@ -50,6 +50,6 @@ function createScreenProject(platform) {
 
 module.exports = {
   // The first test of a screen suite also transforms every route.
-  testTimeout: 180_000,
+  testTimeout: 600_000,
   projects: [unitProject, createScreenProject("ios"), createScreenProject("android")],
 };
