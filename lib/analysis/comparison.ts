@@ -1,6 +1,6 @@
 import { sumBy } from "@/lib/collections";
 import { addMonthsToMonth, getMonth, type IsoMonth, listMonths } from "@/lib/dates/iso-month";
-import { type CoveredAccount, getCutoffDay, isMonthComplete } from "./coverage";
+import { type CoveredAccount, coversMonthStart, getCutoffDay, isMonthComplete } from "./coverage";
 import type { MonthlyTotal } from "./monthly-total";
 
 /** What the selected period is compared with: the mean of the complete periods before it. */
@@ -19,55 +19,47 @@ export function getPreviousPeriodKind(monthCount: number): ComparisonKind {
  */
 export type ComparisonPlan = {
   selectedMonths: IsoMonth[];
-  /** Only the accounts that can be compared; never empty. */
-  accounts: { accountId: string; referencePeriods: IsoMonth[][] }[];
+  /** The accounts with enough earlier data. One that lacks the selected period is not compared. */
+  accounts: { accountId: string; referencePeriods: IsoMonth[][]; isCompared: boolean }[];
   /** The last day compared when the selected month is incomplete; otherwise null. */
   cutoffDay: number | null;
 };
 
-type ComparisonScope = {
-  month: IsoMonth;
-  accounts: readonly CoveredAccount[];
-  monthsWithData: readonly IsoMonth[];
-};
+type ComparisonScope = { month: IsoMonth; accounts: readonly CoveredAccount[] };
 
-/** Returns null when there is too little earlier data for a fair comparison. */
+/** Returns null when there is too little data for a fair comparison. */
 export function planComparison(
   scope: ComparisonScope,
   kind: ComparisonKind,
 ): ComparisonPlan | null {
-  const { month, monthsWithData } = scope;
-  const selectedMonths = listMonths(month, kind.monthCount);
-  // A month without a single row is a statement that was not imported, not a month without spending.
-  const hasData = (months: IsoMonth[]): boolean =>
-    months.every((periodMonth) => monthsWithData.includes(periodMonth));
-  if (!hasData(selectedMonths)) return null;
-
+  const { month } = scope;
+  const firstMonth = addMonthsToMonth(month, 1 - kind.monthCount);
   const earlierPeriods = Array.from({ length: kind.maxPeriodCount }, (_, index) =>
     listMonths(addMonthsToMonth(month, -(index + 1) * kind.monthCount), kind.monthCount),
-  ).filter(hasData);
+  );
   const accounts = scope.accounts
-    .filter(({ coverage }) => getMonth(coverage.endDate) >= month)
-    .map(({ id, coverage }) => ({
+    .map(({ id, dataRanges, coverage }) => ({
       accountId: id,
       cutoffDay: getCutoffDay(coverage, month),
+      isCompared: coversMonthStart(coverage, firstMonth) && getMonth(coverage.endDate) >= month,
       referencePeriods: earlierPeriods.filter((months) =>
-        months.every((periodMonth) => isMonthComplete(coverage, periodMonth)),
+        dataRanges.some((range) => months.every((earlier) => isMonthComplete(range, earlier))),
       ),
     }))
     .filter(({ referencePeriods }) => referencePeriods.length >= kind.minPeriodCount);
-  if (accounts.length === 0) return null;
+  const comparedAccounts = accounts.filter(({ isCompared }) => isCompared);
+  if (comparedAccounts.length === 0) return null;
 
-  const cutoffDays = accounts.flatMap(({ cutoffDay }) => cutoffDay ?? []);
-  const cutoffDay = cutoffDays.length === accounts.length ? Math.max(...cutoffDays) : null;
-  return { selectedMonths, accounts, cutoffDay };
+  const cutoffDays = comparedAccounts.flatMap(({ cutoffDay }) => cutoffDay ?? []);
+  const cutoffDay = cutoffDays.length === comparedAccounts.length ? Math.max(...cutoffDays) : null;
+  return { selectedMonths: listMonths(month, kind.monthCount), accounts, cutoffDay };
 }
 
 export type Comparison = {
   currentMinor: number;
   /** The mean spending of the earlier periods, over the same days as `currentMinor`. */
   referenceMinor: number;
-  /** The mean spending of the earlier periods, over all their days. */
+  /** The mean spending of the earlier periods, over all their days and all accounts. */
   wholeReferenceMinor: number;
 };
 
@@ -83,13 +75,14 @@ export function compareSpending(plan: ComparisonPlan, totals: readonly MonthlyTo
   let currentMinor = 0;
   let referenceMinor = 0;
   let wholeReferenceMinor = 0;
-  for (const { accountId, referencePeriods } of plan.accounts) {
+  for (const { accountId, referencePeriods, isCompared } of plan.accounts) {
     const accountTotals = totals.filter((total) => total.accountId === accountId);
+    const getMean = (sumPeriod: (months: IsoMonth[]) => number): number =>
+      sumBy(referencePeriods, sumPeriod) / referencePeriods.length;
+    wholeReferenceMinor += getMean((months) => sumSpending(accountTotals, months));
+    if (!isCompared) continue;
     currentMinor += sumSpending(accountTotals, plan.selectedMonths);
-    for (const months of referencePeriods) {
-      referenceMinor += sumSpending(accountTotals, months, months.at(-1)) / referencePeriods.length;
-      wholeReferenceMinor += sumSpending(accountTotals, months) / referencePeriods.length;
-    }
+    referenceMinor += getMean((months) => sumSpending(accountTotals, months, months.at(-1)));
   }
   return {
     currentMinor,

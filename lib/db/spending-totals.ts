@@ -1,7 +1,8 @@
 import { and, sql } from "drizzle-orm";
 import type { DailySpending } from "@/lib/analysis/calendar-grid";
 import type { MonthlyTotal } from "@/lib/analysis/monthly-total";
-import type { IsoMonth } from "@/lib/dates/iso-month";
+import type { DateRange, IsoDate } from "@/lib/dates/iso-date";
+import { getMonth, type IsoMonth } from "@/lib/dates/iso-month";
 import type { AmountSql } from "./amount-sql";
 import type { Session } from "./database";
 import { transactions } from "./schema/transactions";
@@ -9,22 +10,33 @@ import { matchesFilter, type TransactionFilter } from "./transaction-filter";
 
 const LAST_DAY_OF_ANY_MONTH = 31;
 
-/** Returns the months that hold any row, even an excluded one or one without a rate, newest first. */
+/**
+ * Returns the first and last date of each month that holds any row, even an excluded one or one
+ * without a rate, oldest first.
+ */
+export async function listMonthRanges(session: Session, accountId?: string): Promise<DateRange[]> {
+  const inAccount = matchesFilter({ accountId }) ?? sql`true`;
+  // Two index seeks per month. "2026-03-99" sorts after every date in March.
+  const monthEnd = sql`substr(start_date, 1, 8) || '99'`;
+  const rows = await session.values<[IsoDate, IsoDate]>(sql`
+    with recursive months(start_date) as (
+      select min(date) from transactions where ${inAccount}
+      union all
+      select (select min(date) from transactions where ${inAccount} and date > ${monthEnd})
+      from months where start_date is not null
+    )
+    select start_date, (select max(date) from transactions where ${inAccount} and date < ${monthEnd})
+    from months where start_date is not null`);
+  return rows.map(([startDate, endDate]) => ({ startDate, endDate }));
+}
+
+/** Newest first. */
 export async function listMonthsWithData(
   session: Session,
   accountId?: string,
 ): Promise<IsoMonth[]> {
-  const inAccount = matchesFilter({ accountId }) ?? sql`true`;
-  // One index seek per month. "2026-03" sorts before every date in March.
-  const rows = await session.values<[IsoMonth]>(sql`
-    with recursive months(month) as (
-      select substr(max(date), 1, 7) from transactions where ${inAccount}
-      union all
-      select (select substr(max(date), 1, 7) from transactions where ${inAccount} and date < month)
-      from months where month is not null
-    )
-    select month from months where month is not null`);
-  return rows.map(([month]) => month);
+  const monthRanges = await listMonthRanges(session, accountId);
+  return monthRanges.map(({ startDate }) => getMonth(startDate)).reverse();
 }
 
 /** `cutoffDays` has the accounts whose data stops inside the selected month, by account id. */

@@ -1,13 +1,14 @@
 import { CHART_MONTH_COUNT, getWindowEndMonth } from "@/lib/analysis/chart-window";
 import type { ComparisonKind } from "@/lib/analysis/comparison";
-import { type CoveredAccount, getCutoffDay } from "@/lib/analysis/coverage";
+import { type CoveredAccount, describeCoverage, getCutoffDay } from "@/lib/analysis/coverage";
 import type { MonthlyTotal } from "@/lib/analysis/monthly-total";
 import { getEnclosingRange } from "@/lib/dates/iso-date";
 import { getEarlierMonth, getMonthRange, type IsoMonth, listMonths } from "@/lib/dates/iso-month";
 import { listAccounts } from "@/lib/db/accounts";
 import type { AmountSql } from "@/lib/db/amount-sql";
 import type { Session } from "@/lib/db/database";
-import { listMonthlyTotals, listMonthsWithData } from "@/lib/db/spending-totals";
+import type { Account } from "@/lib/db/schema/accounts";
+import { listMonthlyTotals, listMonthRanges, listMonthsWithData } from "@/lib/db/spending-totals";
 import type { TransactionFilter } from "@/lib/db/transaction-filter";
 
 /** What the user chose on an analysis screen. Anything missing or out of date gets a default. */
@@ -26,15 +27,26 @@ export type AnalysisScope = {
   accounts: CoveredAccount[];
 };
 
+async function loadCoverage(
+  session: Session,
+  accounts: Account[],
+  month: IsoMonth,
+): Promise<CoveredAccount[]> {
+  const coveredAccounts: CoveredAccount[] = [];
+  for (const { id, name } of accounts) {
+    const coverage = describeCoverage(await listMonthRanges(session, id), month);
+    if (coverage) coveredAccounts.push({ id, name, ...coverage });
+  }
+  return coveredAccounts;
+}
+
 /** Returns null when no transaction is stored. */
 export async function loadAnalysisScope(
   session: Session,
   selection: AnalysisSelection,
 ): Promise<AnalysisScope | null> {
-  const coveredAccounts = (await listAccounts(session)).flatMap(({ id, name, coverage }) =>
-    coverage ? [{ id, name, coverage }] : [],
-  );
-  const selectedAccount = coveredAccounts.find(({ id }) => id === selection.accountId);
+  const storedAccounts = (await listAccounts(session)).filter(({ coverage }) => coverage !== null);
+  const selectedAccount = storedAccounts.find(({ id }) => id === selection.accountId);
   const monthsWithData = await listMonthsWithData(session, selectedAccount?.id);
   const [latestMonth] = monthsWithData;
   if (!latestMonth) return null;
@@ -48,7 +60,11 @@ export async function loadAnalysisScope(
     windowEndMonth,
     chartMonths: listMonths(windowEndMonth, CHART_MONTH_COUNT),
     monthsWithData,
-    accounts: selectedAccount ? [selectedAccount] : coveredAccounts,
+    accounts: await loadCoverage(
+      session,
+      selectedAccount ? [selectedAccount] : storedAccounts,
+      month,
+    ),
   };
 }
 

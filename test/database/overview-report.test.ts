@@ -100,6 +100,15 @@ describe("the baseline", () => {
     expect(report?.summary.baselineSpendingMinor).toBeNull();
   });
 
+  it("includes an account that has no statement for the selected month yet", async () => {
+    const earlierMonths = createMonths({ "2026-01": [500, 500], "2026-02": [500, 500] });
+    const report = await loadReport({
+      Checking: earlierMonths,
+      Card: [...earlierMonths, ["2026-03-05", "Supermarket", -100]],
+    });
+    expect(report?.summary.baselineSpendingMinor).toBe(2000);
+  });
+
   it("passes over a month whose statement was not imported", async () => {
     const report = await loadReport({
       Checking: createMonths({
@@ -148,6 +157,31 @@ describe("the change against the previous month", () => {
       Checking: [...FULL_MONTHS, ...createMonths({ "2026-03": [1000, 5000] })],
       Card: FULL_MONTHS,
     });
+    expect(report?.summary.change).toMatchObject({ kind: "flat", deltaMinor: 0 });
+  });
+
+  it("shows no saving in a half-imported month before missing statements", async () => {
+    const report = await loadReport(
+      {
+        Checking: [
+          ...FULL_MONTHS,
+          ["2026-03-06", "Supermarket", -1000],
+          ["2026-09-02", "Supermarket", -1000],
+        ],
+      },
+      { month: "2026-03" },
+    );
+    expect(report?.summary).toMatchObject({ change: { kind: "flat" }, cutoffDay: 6 });
+  });
+
+  it("shows no saving when one account lacks a statement between two others", async () => {
+    const report = await loadReport(
+      {
+        Checking: [...FULL_MONTHS, ...createMonths({ "2026-03": [1000, 5000] })],
+        Card: [...FULL_MONTHS, ...createMonths({ "2026-04": [1000, 5000] })],
+      },
+      { month: "2026-03" },
+    );
     expect(report?.summary.change).toMatchObject({ kind: "flat", deltaMinor: 0 });
   });
 
