@@ -16,9 +16,10 @@ import { useDatabaseQuery, useUseCase } from "./use-database";
 
 export function useSimilarTransactions(
   transaction: Transaction,
+  categoryId: string,
 ): UseQueryResult<SimilarTransactions> {
-  return useDatabaseQuery(["similarTransactions", transaction.id], (session) =>
-    countSimilarTransactions(session, transaction),
+  return useDatabaseQuery(["similarTransactions", transaction.id, categoryId], (session) =>
+    countSimilarTransactions(session, transaction, categoryId),
   );
 }
 

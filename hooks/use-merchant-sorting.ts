@@ -11,6 +11,7 @@ import {
 import { categorizeMerchant } from "@/lib/use-cases/categorize-merchant";
 import { type CategoryChange, undoCategoryChange } from "@/lib/use-cases/undo-category-change";
 import { useDatabaseQuery, useUseCase } from "./use-database";
+import { useSingleTap } from "./use-single-tap";
 
 const QUEUE_LENGTH = 20;
 
@@ -54,6 +55,14 @@ export function useMerchantSorting(): MerchantSorting {
   // Until the queue is read again it still shows the merchant that the last press sorted.
   const isBusy = categorize.isPending || undo.isPending || query.isFetching;
 
+  const chooseCategory = useSingleTap((categoryId: string): void => {
+    if (isBusy || !merchant) return;
+    categorize.mutate(
+      { normalizedMerchant: merchant.normalizedMerchant, categoryId },
+      { onSuccess: (change) => setSteps([...steps, { merchant, change }]) },
+    );
+  });
+
   function removeStep(step: SortingStep): void {
     setSteps(steps.filter((candidate) => candidate !== step));
     setSelectedKey(step.merchant.normalizedMerchant);
@@ -65,13 +74,7 @@ export function useMerchantSorting(): MerchantSorting {
     nextMerchants: queue?.filter((item) => item !== merchant) ?? [],
     lastStep,
     selectMerchant: setSelectedKey,
-    chooseCategory(categoryId) {
-      if (isBusy || !merchant) return;
-      categorize.mutate(
-        { normalizedMerchant: merchant.normalizedMerchant, categoryId },
-        { onSuccess: (change) => setSteps([...steps, { merchant, change }]) },
-      );
-    },
+    chooseCategory,
     skipMerchant() {
       if (!isBusy && merchant) setSteps([...steps, { merchant }]);
     },

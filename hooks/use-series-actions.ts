@@ -6,6 +6,7 @@ import { showToast } from "@/lib/toast";
 import { setSeriesStatus } from "@/lib/use-cases/set-series-status";
 import { setSeriesSubscription } from "@/lib/use-cases/set-series-subscription";
 import { useUseCase } from "./use-database";
+import { useSingleTap } from "./use-single-tap";
 
 export type SeriesActions = {
   confirmSeries: (series: SeriesSummary) => void;
@@ -35,10 +36,10 @@ export function useSeriesActions(): SeriesActions {
     },
   });
 
-  function changeStatus(series: SeriesSummary, status: SeriesStatus): void {
+  const changeStatus = useSingleTap((series: SeriesSummary, status: SeriesStatus): void => {
     const message = t(`recurring.toast.${status}`, { name: series.merchantName });
     saveStatus({ seriesIds: [series.id], status, previousStatus: series.status, message });
-  }
+  });
 
   return {
     confirmSeries: (series) => changeStatus(series, "confirmed"),

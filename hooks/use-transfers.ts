@@ -4,8 +4,9 @@ import { listTransferSuggestions, type TransferSuggestion } from "@/lib/db/trans
 import { playSelectionHaptic } from "@/lib/haptics";
 import { showToast } from "@/lib/toast";
 import type { TransferPair } from "@/lib/transfers/pair-transfers";
-import { setTransferStatus } from "@/lib/use-cases/set-transfer-status";
+import { setTransferStatus, undoTransferDecision } from "@/lib/use-cases/set-transfer-status";
 import { useDatabaseQuery, useUseCase } from "./use-database";
+import { useSingleTap } from "./use-single-tap";
 
 export type TransferActions = {
   excludePairs: (pairs: readonly TransferPair[]) => void;
@@ -19,20 +20,21 @@ export function useTransferSuggestions(): UseQueryResult<TransferSuggestion[]> {
 /** The user's decisions about suggested pairs. Each shows a toast with Undo. */
 export function useTransferActions(): TransferActions {
   const { t } = useTranslation();
-  const { mutate: revertStatus } = useUseCase(setTransferStatus);
+  const { mutate: undoDecision } = useUseCase(undoTransferDecision);
   const { mutate: saveStatus } = useUseCase(setTransferStatus, {
-    onSuccess: (_, { pairs, status }) => {
+    onSuccess: (decision, { pairs, status }) => {
       playSelectionHaptic();
       const message =
         status === "confirmed"
           ? t("transfers.toast.excluded", { count: pairs.length })
           : t("transfers.toast.rejected");
-      const onPress = (): void => revertStatus({ pairs, status: "suggested" });
+      const onPress = (): void => undoDecision(decision);
       showToast(message, { action: { label: t("common.undo"), onPress } });
     },
   });
+  const decide = useSingleTap(saveStatus);
   return {
-    excludePairs: (pairs) => saveStatus({ pairs, status: "confirmed" }),
-    rejectPair: (pair) => saveStatus({ pairs: [pair], status: "rejected" }),
+    excludePairs: (pairs) => decide({ pairs, status: "confirmed" }),
+    rejectPair: (pair) => decide({ pairs: [pair], status: "rejected" }),
   };
 }

@@ -2,16 +2,26 @@ import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import type { IsoMonth } from "@/lib/dates/iso-month";
 import type { AnalysisSelection } from "@/lib/reports/analysis-scope";
 
-const initialState: AnalysisSelection = {};
+type OverviewState = {
+  selection: AnalysisSelection;
+  /** Changes with each import, which returns Overview to its top. */
+  importCount: number;
+};
 
-/** The month and account that Overview shows. */
+const initialState: OverviewState = { selection: {}, importCount: 0 };
+
 export const overviewSlice = createSlice({
   name: "overview",
   initialState,
   reducers: {
-    selectionChanged: (_state, action: PayloadAction<AnalysisSelection>) => action.payload,
+    selectionChanged(state, action: PayloadAction<AnalysisSelection>) {
+      state.selection = action.payload;
+    },
     /** Shows the latest imported month for all accounts, so that the new rows are visible. */
-    importCompleted: (_state, action: PayloadAction<IsoMonth>) => ({ month: action.payload }),
+    importCompleted(state, action: PayloadAction<IsoMonth>) {
+      state.selection = { month: action.payload };
+      state.importCount += 1;
+    },
   },
 });
 

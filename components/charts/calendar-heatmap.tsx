@@ -1,4 +1,3 @@
-import { getCalendars } from "expo-localization";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
@@ -15,10 +14,9 @@ import {
 import { getDayOfMonth, type IsoDate } from "@/lib/dates/iso-date";
 import type { IsoMonth } from "@/lib/dates/iso-month";
 import { applyOpacity } from "@/lib/theme/tokens";
+import { getFirstWeekday, WeekdayHeader } from "./weekday-header";
 
 const OPACITY_BY_INTENSITY = [0, 0.18, 0.34, 0.55, 1];
-/** expo-localization counts weekdays from Sunday as 1. */
-const MONDAY = 2;
 
 function FutureDayCell({ date }: { date: IsoDate }): ReactNode {
   return (
@@ -78,18 +76,10 @@ type CalendarHeatmapProps = {
 };
 
 export function CalendarHeatmap({ month, days, onSelect }: CalendarHeatmapProps): ReactNode {
-  const { formatDate } = useFormatters();
-  const firstWeekday = (getCalendars()[0].firstWeekday ?? MONDAY) - 1;
-  const weeks = buildCalendarWeeks(month, days, firstWeekday);
+  const weeks = buildCalendarWeeks(month, days, getFirstWeekday());
   return (
     <View className="-m-1">
-      <View aria-hidden className="flex-row pt-1 pb-2">
-        {weeks[0]?.map(({ date }) => (
-          <Text key={date} variant="micro" tone="mutedForeground" className="flex-1 text-center">
-            {formatDate(date, "weekdayInitial")}
-          </Text>
-        ))}
-      </View>
+      <WeekdayHeader week={weeks[0]} />
       {weeks.map((week) => (
         <View key={week[0]?.date} className="flex-row">
           {week.map((day) => (

@@ -1,9 +1,9 @@
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import X from "lucide-react-native/icons/x";
-import { type ReactNode, useEffect, useState } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, View } from "react-native";
+import { ScrollView } from "react-native";
 import { useDispatch } from "react-redux";
 import { Banner } from "@/components/ui/banner";
 import { ConfirmDialog } from "@/components/ui/confirm-dialog";
@@ -25,11 +25,14 @@ import { StepIndicator } from "./step-indicator";
 
 /** Stays above the step's scrolling content, so that it is seen wherever the user has scrolled. */
 function WizardError({ message }: { message: string }): ReactNode {
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
   return (
-    <View className="px-5 pt-1 pb-3">
+    <ScrollView
+      className="mt-1 mb-3 max-h-[35%] shrink-0 grow-0"
+      contentContainerClassName="px-5"
+      bounces={false}
+    >
       <Banner icon={CircleAlert} tone="negative" message={message} />
-    </View>
+    </ScrollView>
   );
 }
 

@@ -1,8 +1,8 @@
-import { router } from "expo-router";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner } from "@/components/ui/banner";
+import { openRateField } from "@/lib/navigation";
 
 export function MissingRatesBanner({ currencies }: { currencies: string[] }): ReactNode {
   const { t } = useTranslation();
@@ -14,7 +14,7 @@ export function MissingRatesBanner({ currencies }: { currencies: string[] }): Re
       tone="warning"
       message={t("overview.ratesMissing", { currencies: currencies.join(", ") })}
       detail={t("overview.ratesMissingDetail")}
-      onPress={() => router.push({ pathname: "/settings/rates", params: { currency } })}
+      onPress={() => openRateField(currency)}
     />
   );
 }

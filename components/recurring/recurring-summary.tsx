@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import CalendarClock from "lucide-react-native/icons/calendar-clock";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactNode } from "react";
@@ -14,7 +13,7 @@ import { useFormatters } from "@/hooks/use-formatters";
 import type { SeriesActions } from "@/hooks/use-series-actions";
 import { useToday } from "@/hooks/use-today";
 import type { SeriesSummary } from "@/lib/db/series-summaries";
-import { openImport } from "@/lib/navigation";
+import { openImport, openRateField } from "@/lib/navigation";
 import { isAwaitingStatement, type SeriesGroup } from "@/lib/recurring/group-series";
 import { getSeriesTotals } from "@/lib/recurring/series-totals";
 
@@ -64,7 +63,7 @@ export function RecurringSummary({ groups, actions }: RecurringSummaryProps): Re
             currencies: totals.unconvertedCurrencies.join(", "),
           })}
           detail={t("recurring.summary.withoutRate", { count: totals.unconvertedCount })}
-          onPress={() => router.push({ pathname: "/settings/rates", params: { currency } })}
+          onPress={() => openRateField(currency)}
         />
       )}
       {lapsed.some((series) => isAwaitingStatement(series, today)) && (

@@ -1,5 +1,4 @@
 import { cx } from "class-variance-authority";
-import { getCalendars } from "expo-localization";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import ChevronsLeft from "lucide-react-native/icons/chevrons-left";
@@ -7,6 +6,7 @@ import ChevronsRight from "lucide-react-native/icons/chevrons-right";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
+import { getFirstWeekday, WeekdayHeader } from "@/components/charts/weekday-header";
 import { IconButton } from "@/components/ui/icon-button";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
@@ -16,9 +16,6 @@ import { buildCalendarWeeks } from "@/lib/analysis/calendar-grid";
 import { getDayOfMonth, type IsoDate } from "@/lib/dates/iso-date";
 import { addMonthsToMonth, getEarlierMonth, getMonth, type IsoMonth } from "@/lib/dates/iso-month";
 import { playSelectionHaptic } from "@/lib/haptics";
-
-/** expo-localization counts weekdays from Sunday as 1. */
-const MONDAY = 2;
 
 const MONTH_STEPS = {
   previousYear: { icon: ChevronsLeft, monthCount: -12 },
@@ -105,22 +102,15 @@ function DayCell(props: DayPickerProps & { date: IsoDate; today: IsoDate }): Rea
 }
 
 function DayPicker(props: DayPickerProps): ReactNode {
-  const { formatDate } = useFormatters();
   const today = useToday();
   const lastMonth = getMonth(today);
   const initialMonth = getEarlierMonth(getMonth(props.selectedDate || today), lastMonth);
   const [month, setMonth] = useState(initialMonth);
-  const weeks = buildCalendarWeeks(month, [], (getCalendars()[0].firstWeekday ?? MONDAY) - 1);
+  const weeks = buildCalendarWeeks(month, [], getFirstWeekday());
   return (
     <View className="-mx-3.5 gap-2">
       <MonthHeader month={month} lastMonth={lastMonth} onChange={setMonth} />
-      <View aria-hidden className="flex-row">
-        {weeks[0]?.map(({ date }) => (
-          <Text key={date} variant="label" tone="mutedForeground" className="flex-1 text-center">
-            {formatDate(date, "weekdayInitial")}
-          </Text>
-        ))}
-      </View>
+      <WeekdayHeader week={weeks[0]} />
       {/* Always six weeks high, so that the arrows stay under the finger. */}
       <View role="radiogroup" className="h-[264px]">
         {weeks.map((week) => (

@@ -61,7 +61,7 @@ export function DraftListRow(props: DraftListRowProps): ReactNode {
         className="min-h-16 flex-1 justify-center gap-0.5 py-3 pr-4 active:opacity-60"
       >
         <View className="flex-row flex-wrap justify-between gap-x-3">
-          <Text variant="rowTitle" className="shrink grow basis-24">
+          <Text variant="rowTitle" className="max-w-full grow basis-24">
             {description}
           </Text>
           {parsedRow ? (

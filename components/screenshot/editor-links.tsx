@@ -5,6 +5,7 @@ import { FieldRow } from "@/components/import/mapping/field-row";
 import { ListCard } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
+import { useAnnouncement } from "@/hooks/use-announcement";
 import { useCategory } from "@/hooks/use-categories";
 import { useFormatters } from "@/hooks/use-formatters";
 
@@ -23,6 +24,7 @@ export function EditorLinks({ date, dateError, categoryId, onOpen }: EditorLinks
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const category = useCategory(categoryId);
+  useAnnouncement(dateError);
   return (
     <ListCard>
       <View>

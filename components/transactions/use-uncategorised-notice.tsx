@@ -17,6 +17,6 @@ export function useUncategorisedNotice(): Notice | null {
     leading: <IconTile icon={Tags} />,
     title: t("transactions.sort.noticeTitle", { count: summary.merchantCount }),
     subtitle: t("transactions.sort.noticeSubtitle", { amount }),
-    onPress: () => router.push("/sort-merchants"),
+    onPress: () => router.navigate("/sort-merchants"),
   };
 }

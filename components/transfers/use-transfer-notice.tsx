@@ -23,6 +23,6 @@ export function useTransferNotice(): Notice | null {
       totalMinor > 0
         ? t("transfers.notice.detail", { amount: formatMoney(totalMinor) })
         : t("transfers.notice.detailWithoutRate"),
-    onPress: () => router.push("/transfers"),
+    onPress: () => router.navigate("/transfers"),
   };
 }

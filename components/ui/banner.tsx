@@ -3,6 +3,7 @@ import type { LucideIcon } from "lucide-react-native";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
+import { useAnnouncement } from "@/hooks/use-announcement";
 import { Icon } from "./icon";
 import { type StatusTone, TINT_CLASSES } from "./status-tone";
 import { Text } from "./text";
@@ -18,6 +19,7 @@ type BannerProps = {
 
 /** A tinted message about the whole screen. A negative one is announced as an alert. */
 export function Banner({ icon, tone, message, detail, onPress }: BannerProps): ReactNode {
+  useAnnouncement(tone === "negative" ? message : undefined);
   const classes = cx("flex-row items-center gap-3 rounded-button px-4 py-3", TINT_CLASSES[tone]);
   const content = (
     <>

@@ -6,6 +6,7 @@ import { Dialog, Portal } from "react-native-paper";
 import { usePalette } from "@/hooks/use-theme";
 import { RADII } from "@/lib/theme/tokens";
 import { Button } from "./button";
+import { useOverlay } from "./overlay-host";
 import { Text } from "./text";
 
 const DIALOG_STYLE = { borderRadius: RADII.sheet, borderWidth: 1, maxHeight: "90%" } as const;
@@ -27,13 +28,14 @@ type ConfirmDialogProps = {
 export function ConfirmDialog(props: ConfirmDialogProps): ReactNode {
   const { title, message, confirmLabel, cancelLabel, isLoading, onConfirm, onCancel } = props;
   const { t } = useTranslation();
+  useOverlay();
   const borderColor = usePalette().border;
   return (
     <Portal>
       <Dialog visible onDismiss={onCancel} style={[DIALOG_STYLE, { borderColor }]}>
         <View role="alertdialog" aria-modal aria-label={title} className="shrink gap-5 px-6 pb-6">
           {/* Only the text scrolls, so the buttons stay in view under large text. */}
-          <ScrollView bounces={false} contentContainerClassName="gap-2">
+          <ScrollView bounces={false} persistentScrollbar contentContainerClassName="gap-2">
             <Text role="heading" variant="section">
               {title}
             </Text>

@@ -10,7 +10,7 @@ import { Text, type Tone } from "./text";
 /** Below this window width, divided by the font scale, the text needs the space of `leading`. */
 const MIN_WIDTH_WITH_LEADING = 190;
 /** The width of a row's margins, padding, icon tile and shortest title. */
-const WIDTH_BESIDE_VALUE = 218;
+const WIDTH_BESIDE_VALUE = 214;
 const AMOUNT_FONT_SIZE = 15;
 
 type ListRowProps = Omit<PressableProps, "children" | "style"> & {
@@ -52,8 +52,9 @@ export function ListRow(props: ListRowProps): ReactNode {
     <>
       {width / fontScale >= MIN_WIDTH_WITH_LEADING && leading}
       {/* A value too wide to leave the title room wraps below it; an amount never truncates. */}
-      <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-0.5">
-        <View className={cx("shrink grow", hasLargeText ? "basis-full" : titleBasis)}>
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
+        {/* No shrink: Yoga ignores the basis of a lone child that both grows and shrinks. */}
+        <View className={cx("max-w-full grow", hasLargeText ? "basis-full" : titleBasis)}>
           <View className="flex-row flex-wrap items-center gap-x-1.5">
             <Text variant="rowTitle" tone={titleTone} numberOfLines={lineCount} className="shrink">
               {title}

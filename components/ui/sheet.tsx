@@ -15,6 +15,7 @@ import { usePalette } from "@/hooks/use-theme";
 import { RADII } from "@/lib/theme/tokens";
 import { hideToast } from "@/lib/toast";
 import { IconButton } from "./icon-button";
+import { useOverlay } from "./overlay-host";
 import { Text } from "./text";
 
 const TOP_GAP = 24;
@@ -69,7 +70,10 @@ export function Sheet(props: SheetProps): ReactNode {
   const { height } = useWindowDimensions();
   const modalRef = useRef<BottomSheetModal>(null);
   const isMountedRef = useRef(false);
-  useBackHandler(onClose);
+  const hasAnimatedRef = useRef(false);
+  useOverlay();
+  // The library leaves a sheet on screen that unmounts before its opening animation starts.
+  useBackHandler(() => hasAnimatedRef.current && onClose());
 
   useEffect(() => {
     isMountedRef.current = true;
@@ -87,6 +91,9 @@ export function Sheet(props: SheetProps): ReactNode {
       ref={modalRef}
       // The library also reports the end of the closing animation that follows an unmount.
       onDismiss={() => isMountedRef.current && onClose()}
+      onAnimate={() => {
+        hasAnimatedRef.current = true;
+      }}
       onChange={(index) => index === 0 && onOpen?.()}
       stackBehavior="push"
       topInset={top + TOP_GAP}

@@ -2,6 +2,7 @@ import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
 import { type ReactNode, type Ref, use } from "react";
 import { type TextInput as NativeTextInput, View } from "react-native";
 import { TextInput, type TextInputProps } from "react-native-paper";
+import { useAnnouncement } from "@/hooks/use-announcement";
 import { useAppColorScheme, usePalette } from "@/hooks/use-theme";
 import { RADII } from "@/lib/theme/tokens";
 import { IsInSheetContext } from "./sheet";
@@ -23,6 +24,7 @@ type TextFieldProps = Omit<TextInputProps, "label" | "error" | "mode" | "render"
 export function TextField({ label, errorMessage, hint, ...inputProps }: TextFieldProps): ReactNode {
   const palette = usePalette();
   const sheetProps = use(IsInSheetContext) ? { render: renderSheetInput } : {};
+  useAnnouncement(errorMessage);
   const footnote = errorMessage ?? hint;
   return (
     <View className="gap-1.5">

@@ -44,11 +44,16 @@ export function createCategorizer({
 
   const suggestCategory = (merchant: Merchant, isMoneyIn: boolean): CategorySuggestion => {
     const { normalizedMerchant } = merchant;
+    // One person can both pay and be paid, and money out is never Income.
+    const isAllowed = (categoryId: string): boolean =>
+      isMoneyIn || categoryId !== categoryIdsByKey.get("income");
     const rule = matchRule(normalizedMerchant);
-    if (rule) return { categoryId: rule.categoryId, categorySource: "rule", ruleId: rule.id };
+    if (rule && isAllowed(rule.categoryId))
+      return { categoryId: rule.categoryId, categorySource: "rule", ruleId: rule.id };
 
     const learnedId = learnedCategoryIds.get(normalizedMerchant);
-    if (learnedId) return { categoryId: learnedId, categorySource: "learned", ruleId: null };
+    if (learnedId && isAllowed(learnedId))
+      return { categoryId: learnedId, categorySource: "learned", ruleId: null };
 
     const categoryKey = matchKeyword(searchKeywords, merchant, isMoneyIn);
     const categoryId = categoryIdsByKey.get(categoryKey) ?? uncategorisedId;

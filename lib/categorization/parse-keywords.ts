@@ -24,7 +24,7 @@ const MINIMUM_TRUNCATED_LENGTH = 9;
 const MINIMUM_TRUNCATED_WORD_LENGTH = 3;
 
 /** Whether `character` is Thai, Chinese, Japanese or Korean, whose keywords need no boundary. */
-export function isUnspaced(character: string): boolean {
+function isUnspaced(character: string): boolean {
   return (
     (character >= "\u0e00" && character <= "\u0e7f") ||
     (character >= "\u3040" && character <= "\ud7af")

@@ -1,5 +1,5 @@
 import { memoize } from "@/lib/collections";
-import { type DateRange, getDayOfMonth, type IsoDate } from "./iso-date";
+import { type DateRange, getDayOfMonth, type IsoDate, isSameYear } from "./iso-date";
 import { getMonth, type IsoMonth } from "./iso-month";
 
 /** The examples are in British English; the device's locale decides the order and the words. */
@@ -68,8 +68,8 @@ export function createDateFormatter(locale: string): DateFormatter {
         const days = `${getDayOfMonth(startDate)}–${getDayOfMonth(endDate)}`;
         return markerText.replace(MARKER_DAY_PATTERN, days);
       }
-      const isSameYear = startDate.slice(0, 4) === endDate.slice(0, 4);
-      return `${formatDate(startDate, isSameYear ? "short" : style)} – ${formatDate(endDate, style)}`;
+      const startStyle = isSameYear(startDate, endDate) ? "short" : style;
+      return `${formatDate(startDate, startStyle)} – ${formatDate(endDate, style)}`;
     },
   };
 }

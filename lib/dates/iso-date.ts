@@ -39,6 +39,10 @@ export function getDayOfMonth(date: IsoDate): number {
   return Number(date.slice(8));
 }
 
+export function isSameYear(left: IsoDate, right: IsoDate): boolean {
+  return left.slice(0, 4) === right.slice(0, 4);
+}
+
 /** Returns the smallest range that contains every date, or null when `dates` is empty. */
 export function getEnclosingRange(dates: Iterable<IsoDate>): DateRange | null {
   let range: DateRange | null = null;

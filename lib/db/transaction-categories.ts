@@ -1,4 +1,4 @@
-import { and, count, ne, or, type SQL, sql } from "drizzle-orm";
+import { and, gt, ne, not, or, type SQL, sql } from "drizzle-orm";
 import { createRuleMatcher } from "@/lib/categorization/match-rule";
 import { listCategoryRules } from "./category-rules";
 import type { Session } from "./database";
@@ -14,8 +14,8 @@ export type CategoryAssignment = Pick<Transaction, "categoryId" | "categorySourc
 };
 
 export type SimilarTransactions = {
-  /** The other transactions that a rule for the merchant would apply to, by current category. */
-  categoryCounts: { categoryId: string; transactionCount: number }[];
+  /** The other transactions whose category a rule for the merchant would change. */
+  changedCount: number;
   /** The rule also matches merchants with a longer name. */
   hasOtherMerchants: boolean;
 };
@@ -28,24 +28,34 @@ export async function listRuleMerchants(session: Session, pattern: string): Prom
   return candidates.filter((merchant) => matchRule(merchant)?.pattern === pattern);
 }
 
-function isRuleTarget(normalizedMerchants: readonly string[]): SQL | undefined {
+/** The transactions whose category a rule would change or take over. Money out is never Income. */
+function isRuleTarget(
+  normalizedMerchants: readonly string[],
+  ruleCategoryId: string,
+): SQL | undefined {
+  const isIncomeRule = sql`${ruleCategoryId} in (select id from categories where key = 'income')`;
   return and(
     isInList(transactions.normalizedMerchant, normalizedMerchants),
     ne(transactions.categorySource, "manual"),
+    or(gt(transactions.amountMinor, 0), not(isIncomeRule)),
   );
 }
 
 export async function countSimilarTransactions(
   session: Session,
   { id, normalizedMerchant }: Pick<Transaction, "id" | "normalizedMerchant">,
+  categoryId: string,
 ): Promise<SimilarTransactions> {
   const normalizedMerchants = await listRuleMerchants(session, normalizedMerchant);
-  const categoryCounts = await session
-    .select({ categoryId: transactions.categoryId, transactionCount: count() })
-    .from(transactions)
-    .where(and(isRuleTarget(normalizedMerchants), ne(transactions.id, id)))
-    .groupBy(transactions.categoryId);
-  return { categoryCounts, hasOtherMerchants: normalizedMerchants.length > 1 };
+  const changedCount = await session.$count(
+    transactions,
+    and(
+      isRuleTarget(normalizedMerchants, categoryId),
+      ne(transactions.id, id),
+      ne(transactions.categoryId, categoryId),
+    ),
+  );
+  return { changedCount, hasOtherMerchants: normalizedMerchants.length > 1 };
 }
 
 /** Gives the merchants' non-manual transactions a rule's category. Returns what they had before. */
@@ -56,7 +66,7 @@ export async function assignRuleCategory(
 ): Promise<CategoryAssignment[]> {
   const { id, categoryId, categorySource } = transactions;
   const isAffected = and(
-    isRuleTarget(normalizedMerchants),
+    isRuleTarget(normalizedMerchants, ruleCategoryId),
     or(ne(categoryId, ruleCategoryId), ne(categorySource, "rule")),
   );
   const transactionIds = sql`json_group_array(${id})`.mapWith((json): string[] => JSON.parse(json));

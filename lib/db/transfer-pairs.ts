@@ -31,24 +31,27 @@ function isInPair(statuses: TransferStatus[]): SQL {
     where (outgoing_id = transactions.id or incoming_id = transactions.id) and status in ${statuses})`;
 }
 
-/** Returns the free transactions in `dateRange` whose amount also came in during it. */
+/**
+ * Returns the free transactions in `dateRange` whose amount also came in during it. An excluded one
+ * takes part, because its other side may still count.
+ */
 export function listTransferCandidates(
   session: Session,
   dateRange: DateRange,
 ): Promise<TransferCandidate[]> {
-  const { id, accountId, date, amountMinor, currency, excluded } = transactions;
-  const isAvailable = and(matchesFilter(dateRange), eq(excluded, false));
+  const { id, accountId, date, amountMinor, currency } = transactions;
+  const isInRange = matchesFilter(dateRange);
   const incomingAmounts = session
     .select({ amountMinor })
     .from(transactions)
-    .where(and(isAvailable, gt(amountMinor, 0)));
+    .where(and(isInRange, gt(amountMinor, 0)));
   const wasRejected = isInPair(["rejected"]).mapWith(Boolean);
   return session
     .select({ id, accountId, date, amountMinor, currency, wasRejected })
     .from(transactions)
     .where(
       and(
-        isAvailable,
+        isInRange,
         inArray(sql`abs(${amountMinor})`, incomingAmounts),
         sql`not ${isInPair(["suggested", "confirmed"])}`,
       ),
@@ -80,17 +83,16 @@ export async function updatePairStatus(
     .where(sql`(outgoing_id, incoming_id) in (${selectPairs(pairs)})`);
 }
 
-/** Returns the account and merchant of each transaction that changed. */
-export function updatePairExclusion(
+/** Returns the transactions that changed. */
+export function updateExclusion(
   session: Session,
-  pairs: readonly TransferPair[],
+  ids: readonly string[],
   isExcluded: boolean,
-): Promise<Pick<Transaction, "accountId" | "normalizedMerchant">[]> {
+): Promise<Pick<Transaction, "id" | "accountId" | "normalizedMerchant">[]> {
   const { id, accountId, normalizedMerchant, excluded } = transactions;
-  const ids = pairs.flatMap(({ outgoingId, incomingId }) => [outgoingId, incomingId]);
   return session
     .update(transactions)
     .set({ excluded: isExcluded })
     .where(and(isInList(id, ids), eq(excluded, !isExcluded)))
-    .returning({ accountId, normalizedMerchant });
+    .returning({ id, accountId, normalizedMerchant });
 }

@@ -1,4 +1,4 @@
-import { and, desc, eq } from "drizzle-orm";
+import { and, desc, eq, or } from "drizzle-orm";
 import { alias } from "drizzle-orm/sqlite-core";
 import type { TransferPair } from "@/lib/transfers/pair-transfers";
 import { loadAmountSql } from "./amount-sql";
@@ -14,7 +14,7 @@ export type TransferSide = Pick<
 export type TransferSuggestion = TransferPair & {
   outgoing: TransferSide;
   incoming: TransferSide;
-  /** What the pair adds to spending, and again to income; null without a rate. */
+  /** What each side that still counts adds to its total; null without a rate. */
   baseAmountMinor: number | null;
 };
 
@@ -26,7 +26,7 @@ function selectSide(side: typeof outgoing | typeof incoming) {
   return { id, accountId, date, merchantName, amountMinor, currency };
 }
 
-/** Returns the undecided pairs whose two sides still count, newest first. */
+/** Returns the undecided pairs of which a side still counts, newest first. */
 export async function listTransferSuggestions(session: Session): Promise<TransferSuggestion[]> {
   const { convert } = await loadAmountSql(session);
   const { outgoingId, incomingId, status } = transferPairs;
@@ -41,6 +41,8 @@ export async function listTransferSuggestions(session: Session): Promise<Transfe
     .from(transferPairs)
     .innerJoin(outgoing, eq(outgoing.id, outgoingId))
     .innerJoin(incoming, eq(incoming.id, incomingId))
-    .where(and(eq(status, "suggested"), eq(outgoing.excluded, false), eq(incoming.excluded, false)))
+    .where(
+      and(eq(status, "suggested"), or(eq(outgoing.excluded, false), eq(incoming.excluded, false))),
+    )
     .orderBy(desc(outgoing.date), outgoingId);
 }

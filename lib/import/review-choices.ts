@@ -20,21 +20,21 @@ function listIncludedRows(
   return newRows.concat(includedRows).sort((left, right) => left.lineNumber - right.lineNumber);
 }
 
-function applyCategory(row: PreparedRow, categoryId: string | null | undefined): PreparedRow {
-  return categoryId ? { ...row, categoryId, categorySource: "manual", ruleId: null } : row;
-}
-
-/** Returns the rows of a file to store, after the user's choices in Review. */
+/** Returns the rows of a file as Review shows them, after the user's choices. */
 export function applyReviewChoices(
   prepared: PreparedImport,
   { categoryChoices, includedLineNumbers }: ReviewChoices,
+  incomeCategoryId: string | undefined,
 ): PreparedRow[] {
   const categoryIdsByMerchant = new Map(
     categoryChoices.map(({ normalizedMerchant, categoryId }) => [normalizedMerchant, categoryId]),
   );
-  return listIncludedRows(prepared, includedLineNumbers).map((row) =>
-    applyCategory(row, categoryIdsByMerchant.get(row.normalizedMerchant)),
-  );
+  return listIncludedRows(prepared, includedLineNumbers).map((row) => {
+    const categoryId = categoryIdsByMerchant.get(row.normalizedMerchant);
+    if (!categoryId || (categoryId === incomeCategoryId && row.amountMinor < 0)) return row;
+    // The source becomes "rule" when the choice is stored as one, which also counts the rule's uses.
+    return { ...row, categoryId, categorySource: "default", ruleId: null };
+  });
 }
 
 /** Returns every prepared row of a screenshot, likely duplicates too, in its draft's category. */
@@ -43,7 +43,8 @@ export function applyDraftCategories(
   drafts: readonly DraftRow[],
 ): PreparedRow[] {
   const categoryIds = new Map(drafts.map((draft) => [draft.lineNumber, draft.values.categoryId]));
-  return listIncludedRows(prepared, [...categoryIds.keys()]).map((row) =>
-    applyCategory(row, categoryIds.get(row.lineNumber)),
-  );
+  return listIncludedRows(prepared, [...categoryIds.keys()]).map((row) => {
+    const categoryId = categoryIds.get(row.lineNumber);
+    return categoryId ? { ...row, categoryId, categorySource: "manual", ruleId: null } : row;
+  });
 }

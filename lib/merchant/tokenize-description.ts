@@ -10,7 +10,7 @@ import {
   UNSPACED_WORDING,
 } from "./vocabulary";
 
-export type TokenKind =
+type TokenKind =
   | PhraseKind
   | "word"
   /** A store number or a reference code. */

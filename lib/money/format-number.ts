@@ -1,6 +1,6 @@
 export type NumberFormatter = {
   formatNumber: (value: number, maximumFractionDigits?: number) => string;
-  /** Formats 0.4 as "40%". A positive ratio that rounds to zero is "<1%". */
+  /** Formats 0.4 as "40%". A part never rounds to nothing or to the whole: "<1%", ">99%". */
   formatPercent: (ratio: number) => string;
 };
 
@@ -9,7 +9,10 @@ export function createNumberFormatter(locale: string): NumberFormatter {
   return {
     formatNumber: (value, maximumFractionDigits = 0) =>
       new Intl.NumberFormat(locale, { maximumFractionDigits }).format(value),
-    formatPercent: (ratio) =>
-      ratio > 0 && ratio < 0.005 ? `<${percentFormat.format(0.01)}` : percentFormat.format(ratio),
+    formatPercent(ratio) {
+      if (ratio > 0 && ratio < 0.005) return `<${percentFormat.format(0.01)}`;
+      if (ratio >= 0.995 && ratio < 1) return `>${percentFormat.format(0.99)}`;
+      return percentFormat.format(ratio);
+    },
   };
 }

@@ -8,7 +8,9 @@ import { upsertMappingProfile } from "@/lib/db/mapping-profiles";
 import type { Account } from "@/lib/db/schema/accounts";
 import type { ImportBatch, MappingProfile } from "@/lib/db/schema/imports";
 import type { PreparedRow } from "@/lib/import/prepared-import";
+import type { CategoryChoice } from "@/lib/import/review-choices";
 import { createSubtask, type Task } from "@/lib/tasks/task";
+import { applyMerchantRule } from "./categorize-merchant";
 import { refreshRecurringSeries } from "./refresh-recurring-series";
 import { suggestTransfers } from "./suggest-transfers";
 import type { UseCaseContext } from "./use-case-context";
@@ -24,6 +26,8 @@ export type ImportBatchInput = Pick<
   account: Account;
   /** The rows to add; at least one. */
   rows: readonly PreparedRow[];
+  /** The categories chosen in Review. Each becomes the rule of its merchant. */
+  categoryChoices?: readonly CategoryChoice[];
   /** The layout to remember for this account. A screenshot has none. */
   profile?: Pick<MappingProfile, "headerSignature" | "mapping">;
 };
@@ -41,7 +45,7 @@ function countRuleHits(rows: readonly PreparedRow[]): Map<string, number> {
 /** Stores the whole import or, when it fails or `task` is cancelled, none of it. */
 export async function saveImportBatch(
   context: UseCaseContext,
-  { account, rows, profile, ...batchFields }: ImportBatchInput,
+  { account, rows, categoryChoices = [], profile, ...batchFields }: ImportBatchInput,
   task: Task,
 ): Promise<SavedImport> {
   const dateRange = getEnclosingRange(rows.map(({ date }) => date));
@@ -64,6 +68,7 @@ export async function saveImportBatch(
     const insertTask = createSubtask(task, 0, INSERT_PROGRESS_SHARE);
     await insertImportedTransactions(session, batch, rows, insertTask);
     await addRuleHits(session, countRuleHits(rows));
+    for (const choice of categoryChoices) await applyMerchantRule(context, session, choice);
     if (profile) {
       const id = context.createId();
       await upsertMappingProfile(session, { ...profile, id, accountId, lastUsedAt: importedAt });

@@ -54,7 +54,7 @@ async function createImporter() {
     await context.database.write((session) => upsertCategoryRule(session, rule));
   }
 
-  return { ...database, prepareRows, saveRows, storeRows, addCoffeeRule };
+  return { ...database, account, prepareRows, saveRows, storeRows, addCoffeeRule };
 }
 
 const getLineNumbers = (rows) => rows.map(({ lineNumber }) => lineNumber);
@@ -180,16 +180,23 @@ describe("categories", () => {
     expect(await read(listCategoryRules)).toMatchObject([{ hits: 3 }]);
   });
 
-  it("learns a category that was chosen in Review for two rows", async () => {
-    const { prepareRows, saveRows, getCategoryId } = await createImporter();
+  it("stores a category chosen in Review as the merchant's rule", async () => {
+    const { context, account, prepareRows, getCategoryId, read } = await createImporter();
     const categoryId = await getCategoryId("travel");
     const categoryChoices = [{ normalizedMerchant: "coffee corner", categoryId }];
     const prepared = await prepareRows([COFFEE, COFFEE]);
-    await saveRows(applyReviewChoices(prepared, { categoryChoices, includedLineNumbers: [] }));
+    const rows = applyReviewChoices(prepared, { categoryChoices, includedLineNumbers: [] });
+    const counts = { rowsTotal: 2, rowsDuplicate: 0, rowsError: 0 };
 
-    const { newRows } = await prepareRows([["2027-01-04", "Coffee Corner 77", -420]]);
+    await saveImportBatch(
+      context,
+      { account, source: "csv", fileName: "statement", rows, categoryChoices, ...counts },
+      createTask(),
+    );
 
-    expect(newRows).toMatchObject([{ categoryId, categorySource: "learned" }]);
+    expect(await read(listCategoryRules)).toMatchObject([
+      { pattern: "coffee corner", categoryId, hits: 2 },
+    ]);
   });
 });
 

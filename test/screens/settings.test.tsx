@@ -32,6 +32,11 @@ async function typeText(label: string, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
+/** Also looks behind a dialog, which hides the list from the default queries. */
+async function waitForRemoval(text: string) {
+  await waitFor(() => expect(screen.queryByText(text, { includeHiddenElements: true })).toBeNull());
+}
+
 describe("the Settings tab", () => {
   it("counts the missing rates", async () => {
     await openRoute("/settings");
@@ -95,7 +100,7 @@ describe("accounts", () => {
     await screen.findByText(/its 2 transactions \(3 Nov – 5 Dec 2026\)/);
     await pressControl("Delete account");
 
-    await waitFor(() => expect(screen.queryByText("Checking")).toBeNull());
+    await waitForRemoval("Checking");
   });
 });
 
@@ -152,7 +157,7 @@ describe("category rules", () => {
 
     await typeText("Search rules", "BAKE");
 
-    await waitFor(() => expect(screen.queryByText("coffee corner")).toBeNull());
+    await waitForRemoval("coffee corner");
     expect(screen.getByText("village bakery")).toBeOnTheScreen();
   });
 
@@ -160,7 +165,7 @@ describe("category rules", () => {
     await openRules();
 
     await pressControl("Delete rule coffee corner");
-    await waitFor(() => expect(screen.queryByText("coffee corner")).toBeNull());
+    await waitForRemoval("coffee corner");
     await pressControl("Undo");
 
     expect(await screen.findByText("coffee corner")).toBeOnTheScreen();
@@ -205,7 +210,7 @@ describe("import history", () => {
     await screen.findByText(/^This deletes 2 transactions \(3 Nov – 5 Dec 2026\)/);
     await pressControl("Delete import");
 
-    await waitFor(() => expect(screen.queryByText("statement.csv")).toBeNull());
+    await waitForRemoval("statement.csv");
     expect(screen.getByText("dollars.csv")).toBeOnTheScreen();
   });
 });

@@ -10,6 +10,7 @@ jest.mock("react-native-keyboard-controller", () =>
 jest.mock("@gorhom/bottom-sheet", () => ({
   __esModule: true,
   ...require("@gorhom/bottom-sheet/mock"),
+  BottomSheetModal: require("./fake-bottom-sheet-modal").FakeBottomSheetModal,
 }));
 // Metro bundles the source. In the compiled copy, Babel cannot find the gesture's worklets.
 jest.mock("react-native-gesture-handler/ReanimatedSwipeable", () =>

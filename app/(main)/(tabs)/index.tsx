@@ -19,7 +19,7 @@ export { RouteErrorBoundary as ErrorBoundary } from "@/components/ui/route-error
 export default function OverviewRoute(): ReactNode {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const selection = useAppSelector((state) => state.overview);
+  const { selection, importCount } = useAppSelector((state) => state.overview);
   const query = useOverviewReport(selection);
   const scope = query.data?.scope;
 
@@ -36,7 +36,7 @@ export default function OverviewRoute(): ReactNode {
   return (
     <Screen header={<TabHeader title={t("common.tabs.index")} accessory={accountChip} />}>
       {scope && <MonthSelector scope={scope} onSelect={handleSelectMonth} />}
-      <ScrollContent>
+      <ScrollContent key={importCount}>
         <QueryView query={query} skeleton={<OverviewSkeleton />}>
           {(report) =>
             report ? (

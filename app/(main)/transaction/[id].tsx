@@ -7,6 +7,7 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { QueryView } from "@/components/ui/query-view";
 import { Screen, ScrollContent, StackHeader } from "@/components/ui/screen";
 import { DetailSkeleton } from "@/components/ui/skeleton";
+import { useSingleTap } from "@/hooks/use-single-tap";
 import { useDeleteWithUndo, useTransactionDetail } from "@/hooks/use-transaction";
 import { goBack } from "@/lib/navigation";
 
@@ -17,6 +18,7 @@ export default function TransactionRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useTransactionDetail(id);
   const deletion = useDeleteWithUndo();
+  const handleDelete = useSingleTap(() => deletion.mutate(id, { onSuccess: goBack }));
   // After a deletion from here the screen is already closing, and has nothing to explain.
   const missingState = !deletion.isSuccess && (
     <EmptyState
@@ -35,7 +37,7 @@ export default function TransactionRoute(): ReactNode {
               <DetailContent
                 detail={detail}
                 isDeleting={deletion.isPending || deletion.isSuccess}
-                onDelete={() => deletion.mutate(id, { onSuccess: goBack })}
+                onDelete={handleDelete}
               />
             ) : (
               missingState

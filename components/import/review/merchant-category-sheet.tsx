@@ -14,7 +14,7 @@ type MerchantCategorySheetProps = {
   onClose: () => void;
 };
 
-/** Changes the category of all the rows in this import that have the merchant of `row`. */
+/** Chooses the category for the merchant of `row`, which the import stores as a rule. */
 export function MerchantCategorySheet({
   row,
   rows,
@@ -28,6 +28,7 @@ export function MerchantCategorySheet({
     <Sheet title={row.merchantName} onClose={onClose}>
       <Text tone="mutedForeground">{t("import.review.categoryScope", { count })}</Text>
       <CategoryGrid
+        hiddenCategoryKeys={row.amountMinor < 0 ? ["income"] : []}
         selectedCategoryId={row.categoryId}
         onSelect={(categoryId) => {
           dispatch(categoryChosen({ normalizedMerchant, categoryId }));

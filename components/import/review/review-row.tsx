@@ -6,6 +6,8 @@ import { ListRow } from "@/components/ui/list-row";
 import { SwitchRow } from "@/components/ui/switch-row";
 import { useCategory } from "@/hooks/use-categories";
 import { useFormatters } from "@/hooks/use-formatters";
+import { useToday } from "@/hooks/use-today";
+import { isSameYear } from "@/lib/dates/iso-date";
 import type { LikelyDuplicate, PreparedRow } from "@/lib/import/prepared-import";
 import type { ReviewItem } from "@/lib/import/review-groups";
 import { likelyDuplicateToggled } from "@/store/import-wizard-slice";
@@ -15,11 +17,14 @@ import { RejectedLine, RowAmount } from "../row-parts";
 function NewRow({ row, onPress }: { row: PreparedRow; onPress: () => void }): ReactNode {
   const { formatDate } = useFormatters();
   const category = useCategory(row.categoryId);
+  const isThisYear = isSameYear(row.date, useToday());
   return (
     <ListRow
       leading={<CategoryTile category={category} />}
       title={row.merchantName}
-      subtitle={[formatDate(row.date, "short"), category?.name].filter(Boolean).join(" · ")}
+      subtitle={[formatDate(row.date, isThisYear ? "short" : "medium"), category?.name]
+        .filter(Boolean)
+        .join(" · ")}
       value={<RowAmount row={row} />}
       onPress={onPress}
     />

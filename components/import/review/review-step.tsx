@@ -10,6 +10,7 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { useContentStyle } from "@/components/ui/screen";
 import { GroupLabel } from "@/components/ui/section-header";
 import { Text } from "@/components/ui/text";
+import { useCategories } from "@/hooks/use-categories";
 import { createFileBatch, type ReviewedFile } from "@/hooks/use-import-review";
 import { useImportSave } from "@/hooks/use-import-save";
 import type { PreparedRow } from "@/lib/import/prepared-import";
@@ -58,7 +59,9 @@ export function ReviewStep({ reviewed }: { reviewed: ReviewedFile }): ReactNode 
   const needsDecision = prepared.newRows.length === 0 && prepared.likelyDuplicates.length > 0;
   const [group, setGroup] = useState<ReviewGroup>(needsDecision ? "likelyDuplicates" : "new");
   const [editedRow, setEditedRow] = useState<PreparedRow | null>(null);
-  const rows = applyReviewChoices(prepared, choices);
+  const incomeCategory = useCategories().data?.find(({ key }) => key === "income");
+  const rows = applyReviewChoices(prepared, choices, incomeCategory?.id);
+  const { categoryChoices } = choices;
   const itemsByGroup = groupReviewItems(statement, prepared, rows);
   const items = itemsByGroup[group];
 
@@ -74,7 +77,7 @@ export function ReviewStep({ reviewed }: { reviewed: ReviewedFile }): ReactNode 
     rows.length > 0 ? (
       <WizardButton
         label={t("import.review.import", { count: rows.length })}
-        onPress={() => saveImport(createFileBatch(reviewed, rows))}
+        onPress={() => saveImport({ ...createFileBatch(reviewed, rows), categoryChoices })}
       />
     ) : (
       <Button variant="secondary" label={t("import.review.done")} onPress={goBack} />

@@ -9,7 +9,6 @@ import { Sheet } from "@/components/ui/sheet";
 import { SwitchRow } from "@/components/ui/switch-row";
 import { useCategorizeWithUndo, useSimilarTransactions } from "@/hooks/use-categorize-transaction";
 import { useHasLargeText } from "@/hooks/use-theme";
-import { sumBy } from "@/lib/collections";
 import type { Transaction } from "@/lib/db/schema/transactions";
 
 /** The sheet's top gap, title, switch and button. */
@@ -26,11 +25,10 @@ function useMaxGridHeight(): number | undefined {
 /** Says what "Apply to similar" changes. Undefined until the transactions are counted. */
 function useSimilarHint(transaction: Transaction, categoryId: string): string | undefined {
   const { t } = useTranslation();
-  const { data: similar } = useSimilarTransactions(transaction);
+  const { data: similar } = useSimilarTransactions(transaction, categoryId);
   if (!similar) return undefined;
   const name = transaction.merchantName;
-  const changedGroups = similar.categoryCounts.filter((group) => group.categoryId !== categoryId);
-  const count = sumBy(changedGroups, (group) => group.transactionCount);
+  const count = similar.changedCount;
   if (count === 0) return t("transactions.similar.futureOnly", { name });
   const scope = similar.hasOtherMerchants ? "severalMerchants" : "sameMerchant";
   return t(`transactions.similar.${scope}`, { name, count });

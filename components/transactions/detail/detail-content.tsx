@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import Trash from "lucide-react-native/icons/trash";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactNode } from "react";
@@ -6,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import type { TransactionDetail } from "@/lib/db/transactions";
+import { openRateField } from "@/lib/navigation";
 import { DetailSummary } from "./detail-summary";
 import { EditCard } from "./edit-card";
 import { LinksCard } from "./links-card";
@@ -25,7 +25,7 @@ export function DetailContent({ detail, isDeleting, onDelete }: DetailContentPro
           tone="warning"
           message={t("transactions.detail.missingRate", { currency })}
           detail={t("transactions.detail.missingRateHint")}
-          onPress={() => router.push({ pathname: "/settings/rates", params: { currency } })}
+          onPress={() => openRateField(currency)}
         />
       )}
       <EditCard detail={detail} />

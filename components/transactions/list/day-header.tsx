@@ -3,13 +3,13 @@ import { View } from "react-native";
 import { GroupLabel } from "@/components/ui/section-header";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useToday } from "@/hooks/use-today";
-import type { IsoDate } from "@/lib/dates/iso-date";
+import { type IsoDate, isSameYear } from "@/lib/dates/iso-date";
 
 type DayHeaderProps = { date: IsoDate; totalMinor: number | undefined };
 
 export function DayHeader({ date, totalMinor }: DayHeaderProps): ReactNode {
   const { formatDate, formatSignedMoney } = useFormatters();
-  const isThisYear = date.slice(0, 4) === useToday().slice(0, 4);
+  const isThisYear = isSameYear(date, useToday());
   return (
     <View className="pt-2 pb-3">
       <GroupLabel

@@ -44,6 +44,8 @@ describe("formatPercent", () => {
   it.each([
     [0, "0%"],
     [0.004, "<1%"],
+    [0.996, ">99%"],
+    [1, "100%"],
     [0.404, "40%"],
   ])("writes %d as %s", (ratio, expected) => {
     expect(createNumberFormatter("en-GB").formatPercent(ratio)).toBe(expected);
