@@ -2,6 +2,7 @@ import type { Task } from "@/lib/tasks/task";
 import { type ColumnMapping, EMPTY_MAPPING, listMoneyColumns } from "../column-mapping";
 import { findDateFormats } from "./detect-date-format";
 import type { DetectionContext } from "./detection-context";
+import { findBilledColumn } from "./find-billed-column";
 import { guessMoneyColumns } from "./guess-money-columns";
 import { listMoneyCandidates } from "./money-candidates";
 import { pickDateColumn } from "./pick-date-column";
@@ -14,6 +15,7 @@ import {
 } from "./pick-marker-columns";
 import { pickMoneyColumns } from "./pick-money-columns";
 import { profileColumns } from "./profile-columns";
+import { refineByBalance } from "./refine-by-balance";
 
 type ColumnDetection = { mapping: ColumnMapping; isAmountSettled: boolean };
 
@@ -47,6 +49,9 @@ export async function detectColumns(
   );
   const guess = labelledColumns ? null : guessMoneyColumns(context, base, candidates);
   const withMoney = { ...base, ...(labelledColumns ?? guess?.columns) };
+  const amount = profiles[withMoney.amountColumn ?? -1];
+  const billed = amount && findBilledColumn(amount, profiles, candidates, accountCurrency);
+  if (billed && billed.index !== withMoney.balanceColumn) withMoney.amountColumn = billed.index;
   await task.checkpoint(1);
 
   const hasDirection =
@@ -68,8 +73,9 @@ export async function detectColumns(
   const descriptions = pickDescriptionColumns(
     isHeaderShifted ? texts.map((profile) => ({ ...profile, concepts: new Set() })) : texts,
   );
+  const mapping = { ...withMoney, ...descriptions, directionColumn, currencyColumn };
   return {
-    mapping: { ...withMoney, ...descriptions, directionColumn, currencyColumn },
+    mapping: refineByBalance(context, mapping, candidates),
     isAmountSettled: labelledColumns !== null || guess?.isSettled === true,
   };
 }

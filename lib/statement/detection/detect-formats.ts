@@ -7,6 +7,7 @@ import {
 } from "../column-mapping";
 import type { MappingQuestion } from "../mapping-question";
 import { measureBalanceFit } from "../rows/check-balance";
+import { findHeaderConcepts } from "../vocabulary/header-concepts";
 import { createDateOrderQuestion, createSignQuestion } from "./create-questions";
 import { findDateFormats } from "./detect-date-format";
 import { detectDecimalSeparator } from "./detect-decimal-separator";
@@ -81,13 +82,22 @@ function resolveSign(
   return { mapping: { ...mapping, isSignAnswered: true }, isOpen: true };
 }
 
-/** The amount includes its fee when the balance fits better without it, and in a broker's trades. */
+/** The amount includes its fee when the balance fits better without it; else headings decide. */
 function dropIncludedFee(context: DetectionContext, mapping: ColumnMapping): ColumnMapping {
   if (mapping.feeColumn === null) return mapping;
   const withoutFee = { ...mapping, feeColumn: null };
   const countBalanceMatches = (trial: ColumnMapping) =>
     measureBalanceFit(readSampleEntries(context, trial)).matchCount;
   const matchGain = countBalanceMatches(withoutFee) - countBalanceMatches(mapping);
-  const isIncluded = matchGain === 0 ? hasLabel(context, "security") : matchGain > 0;
+  const isIncluded = matchGain === 0 ? isFeeIncludedByHeading(context, mapping) : matchGain > 0;
   return isIncluded ? withoutFee : mapping;
+}
+
+/** A broker's amounts and a "Total" include the fee, and "Total fees" only itemises an amount. */
+function isFeeIncludedByHeading(context: DetectionContext, mapping: ColumnMapping): boolean {
+  const hasTotal = [mapping.amountColumn, mapping.feeColumn].some((column) => {
+    const concepts = findHeaderConcepts(context.labels[column ?? -1] ?? "");
+    return concepts.has("total") && !concepts.has("gross");
+  });
+  return hasTotal || hasLabel(context, "security");
 }

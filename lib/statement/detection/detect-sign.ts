@@ -8,6 +8,7 @@ import type { DetectionContext } from "./detection-context";
 import {
   areNegativesBillPayments,
   countIncomeRows,
+  hasPositiveBillPayment,
   isPositive,
   looksLikeBankAccount,
   looksLikeCard,
@@ -33,6 +34,7 @@ export function detectSign(context: DetectionContext, mapping: ColumnMapping): S
     detectByMarkers(entries) ??
     detectUnsignedByBalance(context, entries, mapping) ??
     detectSignedByBalance(context, entries) ??
+    detectByPurchases(entries) ??
     detectByContent(context, entries)
   );
 }
@@ -104,6 +106,14 @@ function detectSignedByBalance(
   return { spendingSign: "negative", isSettled: entries.length < 5 || positiveRatio < 0.75 };
 }
 
+/** In a file with both signs, spending has the sign that all rows typed "Purchase" share. */
+function detectByPurchases(entries: WrittenEntry[]): SignDetection | null {
+  const purchases = entries.filter(({ isPurchase }) => isPurchase);
+  if (purchases.length === 0 || entries.every(isPositive)) return null;
+  if (purchases.every(isPositive)) return { spendingSign: "positive", isSettled: true };
+  return purchases.some(isPositive) ? null : SETTLED_NEGATIVE;
+}
+
 function detectByContent(context: DetectionContext, entries: WrittenEntry[]): SignDetection {
   const positiveCount = countMatches(entries, isPositive);
   const negativeCount = entries.length - positiveCount;
@@ -117,7 +127,8 @@ function detectByContent(context: DetectionContext, entries: WrittenEntry[]): Si
     const isOnlyIncome = countIncomeRows(entries) === positiveCount;
     return { spendingSign: isOnlyIncome ? "negative" : "positive", isSettled: false };
   }
-  if (looksLikeBankAccount(context, entries)) return SETTLED_NEGATIVE;
+  if (hasPositiveBillPayment(entries) || looksLikeBankAccount(context, entries))
+    return SETTLED_NEGATIVE;
   if (looksLikeCard(context, entries)) return { spendingSign: "positive", isSettled: false };
   if (negativeCount === positiveCount) return SETTLED_NEGATIVE;
   return {

@@ -5,7 +5,7 @@ import type { DetectionContext } from "./detection-context";
 import { findBalancedColumns } from "./find-balanced-columns";
 import { countCoveredRows, countNegatives } from "./money-candidates";
 import { type Layout, listLayouts, toColumns } from "./money-layouts";
-import type { MoneyColumns } from "./pick-money-columns";
+import { findFeeColumn, type MoneyColumns } from "./pick-money-columns";
 import type { ColumnProfile } from "./profile-columns";
 
 const MAX_CANDIDATE_COUNT = 6;
@@ -29,7 +29,8 @@ export function guessMoneyColumns(
     (profile) => profile.index !== columns.balanceColumn && isRival(profile, mapped),
   );
   const isConfirmed = columns.balanceColumn !== null || isDebitEvident(mapped, columns);
-  return { columns, isSettled: isConfirmed && !hasRival };
+  const feeColumn = findFeeColumn(candidates, columns);
+  return { columns: { ...columns, feeColumn }, isSettled: isConfirmed && !hasRival };
 }
 
 /** Under a heading that is not understood, other amounts may be a fee or what was billed. */
@@ -74,10 +75,12 @@ function mayHoldMoney(profile: ColumnProfile): boolean {
   return !isIdentifier && !isUnrelated && countCoveredRows([profile]) > 0;
 }
 
-/** A layout must cover the rows. Among those that do, the leftmost is not the balance. */
+/** A layout must cover the rows. A balance rarely changes its sign, and is rarely the leftmost. */
 function scoreLayout(layout: Layout): number {
   const coverage = countCoveredRows(layout) / (layout[0]?.cells.length || 1);
   // Rows with a zero amount lower the coverage of a column that is nevertheless full.
   const isFull = layout.every(({ fillRatio }) => fillRatio > 0.95);
-  return coverage >= (isFull ? 0.7 : 0.9) ? 1 : coverage;
+  if (coverage < (isFull ? 0.7 : 0.9)) return coverage;
+  const hasBothSigns = layout.some(({ signs }) => signs.includes(1) && signs.includes(-1));
+  return layout.length > 1 || hasBothSigns ? 2 : 1;
 }

@@ -20,7 +20,7 @@ export function pickDateColumn(profiles: ColumnProfile[]): ColumnProfile | undef
 function scoreDateColumn({ concepts, fillRatio, values }: ColumnProfile): number {
   const fillScore = fillRatio * 8;
   if (concepts.has("secondaryDate")) return fillScore;
-  if (concepts.has("date")) return fillScore + 1;
+  if (hasConcept(concepts, "date", "time")) return fillScore + 1;
   // A bank's sort code, "20-11-05", also reads as a date, but it never changes.
   const isVaried = new Set(values).size > 1;
   return fillScore - (concepts.size > 0 ? 4 : 1) - (isVaried ? 0 : 0.5);

@@ -81,7 +81,7 @@ export function pickDescriptionColumns(profiles: ColumnProfile[]): DescriptionCo
 function dropDirectionColumns(profiles: ColumnProfile[]): ColumnProfile[] {
   const isDirection = (cell: Cell) =>
     !String(cell).includes(" ") && findDirection(String(cell)) !== null;
-  const others = profiles.filter(({ values }) => getMatchRatio(values, isDirection) <= 0.6);
+  const others = profiles.filter(({ values }) => getMatchRatio(values, isDirection) < 0.5);
   return others.some((profile) => scoreText(profile) > 0) ? others : profiles;
 }
 
@@ -94,10 +94,12 @@ function pickNamed(profiles: ColumnProfile[]): ColumnProfile | undefined {
   return profiles.find(({ concepts }) => concepts.has("name")) ?? profiles[0];
 }
 
-/** Banks put a merchant's name under "Reference", or under a heading that is unknown or blank. */
+/** Banks put a merchant's name under "Reference" or "Code", or under a heading that is unknown or blank. */
 function mayNameCounterparty(profile: ColumnProfile): boolean {
   const { concepts, values } = profile;
-  const isOpen = concepts.size === 0 || (concepts.has("reference") && !concepts.has("unrelated"));
+  const isReference = concepts.has("reference") && !concepts.has("unrelated");
+  const isCode = concepts.has("code") && !/\s/.test(profile.label) && !concepts.has("type");
+  const isOpen = concepts.size === 0 || isReference || isCode;
   const isVaried = values.length === 1 || new Set(values).size > 1;
   return (
     isOpen &&

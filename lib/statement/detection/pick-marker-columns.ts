@@ -2,12 +2,18 @@ import { memoize } from "@/lib/collections";
 import { type ColumnMapping, listMoneyColumns } from "../column-mapping";
 import { findBest, getMatchRatio } from "../scoring";
 import type { Cell } from "../statement-table";
-import { findLabelCurrency, listCurrencyCodes } from "../vocabulary/currency-names";
+import {
+  findLabelCurrency,
+  listCurrencyCodes,
+  resolveCurrency,
+} from "../vocabulary/currency-names";
 import { hasConcept } from "../vocabulary/header-concepts";
 import { createDirectionReader, findStatus } from "../vocabulary/markers";
+import { countCoveredRows } from "./money-candidates";
 import { type ColumnProfile, isConstant } from "./profile-columns";
 
 const MAX_STATUS_WORD_COUNT = 3;
+const MIN_CURRENCY_FILL_RATIO = 0.8;
 
 function getRecognisedRatio(
   { values }: ColumnProfile,
@@ -76,6 +82,18 @@ export function pickStatusColumn(profiles: ColumnProfile[]): ColumnProfile | und
   return findBest(candidates, getScore);
 }
 
+/** A column that is blank for domestic rows names the currency of a purchase, not of its amount. */
+function marksOnlyForeignRows(
+  { values }: ColumnProfile,
+  amounts: ColumnProfile[],
+  accountCurrency: string,
+): boolean {
+  return (
+    values.length < countCoveredRows(amounts) * MIN_CURRENCY_FILL_RATIO &&
+    values.every((cell) => resolveCurrency(String(cell), accountCurrency) !== accountCurrency)
+  );
+}
+
 /** Returns the currency column of the mapped amount, and not that of an original amount. */
 export function pickCurrencyColumn(
   profiles: ColumnProfile[],
@@ -111,13 +129,14 @@ export function pickCurrencyColumn(
       return false;
     if (!isLabelled && (profile.concepts.size > 0 || profile.fillRatio < 0.9)) return false;
     if (profile.concepts.has("billed")) return true;
+    if (marksOnlyForeignRows(profile, mapped, accountCurrency)) return false;
     // A currency follows its amount more often than it leads it.
     if (mapped.some(({ index }) => profile.index === index + 1)) return true;
     const nearest = findBest(amounts, ({ index }) => -Math.abs(profile.index - index - 0.25));
     return mapped.some((amount) => amount === nearest) && !mayDescribeOriginal(profile);
   });
   return findBest(candidates, ({ concepts, fillRatio, index }) => {
-    const distance = Math.abs(index - (mapped[0]?.index ?? 0));
+    const distance = Math.abs(index - (mapped[0]?.index ?? 0) - 0.25);
     return (concepts.has("billed") ? 1 : 0) + fillRatio - distance / 100;
   });
 }

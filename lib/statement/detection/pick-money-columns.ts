@@ -1,7 +1,8 @@
 import type { ColumnMapping } from "../column-mapping";
 import { findBest } from "../scoring";
-import { findLabelCurrency, resolveCurrency } from "../vocabulary/currency-names";
+import { findLabelCurrency } from "../vocabulary/currency-names";
 import { hasConcept } from "../vocabulary/header-concepts";
+import { hasForeignCurrency } from "./find-billed-column";
 import { areExclusive, countCoveredRows, countNegatives } from "./money-candidates";
 import { type ColumnProfile, isConstant } from "./profile-columns";
 
@@ -26,12 +27,13 @@ function getMoneyRole({ concepts }: ColumnProfile): MoneyRole | null {
   return isAmount || concepts.has("total") ? "amount" : null;
 }
 
-/** Returns whether `profile` holds currency codes, some of them not the account's. */
-function holdsForeignCodes(profile: ColumnProfile | undefined, accountCurrency: string): boolean {
-  const codes = [...new Set(profile?.values)].map((cell) =>
-    resolveCurrency(String(cell), accountCurrency),
+/** Returns the column that is headed as a fee, for amounts that were picked by their values. */
+export function findFeeColumn(candidates: ColumnProfile[], columns: MoneyColumns): number | null {
+  const usedColumns = Object.values(columns);
+  const fee = candidates.find(
+    (profile) => getMoneyRole(profile) === "fee" && !usedColumns.includes(profile.index),
   );
-  return codes.every(Boolean) && codes.some((code) => code !== accountCurrency);
+  return fee?.index ?? null;
 }
 
 /** Ranks what the account was billed above the original amount. */
@@ -40,12 +42,12 @@ function rankColumn(
   profiles: ColumnProfile[],
   accountCurrency: string,
 ): number {
-  const { index, concepts, label, values } = profile;
+  const { concepts, label, values } = profile;
   const labelCurrency = findLabelCurrency(label, accountCurrency);
   const bonuses: [boolean, number][] = [
     [concepts.has("billed"), 3],
     [labelCurrency === accountCurrency, 2],
-    [holdsForeignCodes(profiles[index + 1], accountCurrency), -1],
+    [hasForeignCurrency(profile, profiles, accountCurrency), -1],
     [concepts.has("original"), -4],
     [concepts.has("unrelated"), -3],
     [concepts.has("total"), -1],
@@ -116,7 +118,9 @@ function completePair(
       role === "amount" ||
       profile.concepts.size === 0 ||
       (role === null && hasConcept(profile.concepts, "debit", "credit"));
-    return isOpen && Math.abs(profile.index - side.index) === 1 && areExclusive(side, profile);
+    const isAdjacent = Math.abs(profile.index - side.index) === 1;
+    const fillsAllGaps = countCoveredRows([side, profile]) === side.cells.length;
+    return isOpen && (isAdjacent || fillsAllGaps) && areExclusive(side, profile);
   });
   return [debit ?? otherSide, credit ?? otherSide];
 }

@@ -5,6 +5,7 @@ import { getCellText, type TableRow } from "../statement-table";
 const MAX_DESCRIPTION_LENGTH = 500;
 /** The merchant normaliser takes this, and a double space, as the end of a name. */
 const PART_SEPARATOR = " · ";
+const MASKED_CARD_PATTERN = /^\d{4,6}[ -]?[*xX]{4}[*xX\d -]{4,12}\d{3}(?: +\w{1,2})?$/;
 const IRREGULAR_WHITESPACE_PATTERN = /\s{3,}|\s?[^\S ]\s?/g;
 
 /** A no-break or ideographic space is a space; a line break or padding is a double space. */
@@ -44,5 +45,8 @@ export function readDescription(
   const counterpartyColumn = amountMinor > 0 ? mapping.payerColumn : mapping.payeeColumn;
   const parts = mapping.descriptionColumns.map((column) => getCellText(row, column));
   if (counterpartyColumn !== null) parts.unshift(getCellText(row, counterpartyColumn));
+  // The first part names the merchant, which a card number does not.
+  const startsWithCardNumber = parts.length > 1 && MASKED_CARD_PATTERN.test(parts[0] ?? "");
+  if (startsWithCardNumber) parts.push(...parts.splice(0, 1));
   return joinDescription(parts) || joinDescription([getCellText(row, typeColumn)]);
 }

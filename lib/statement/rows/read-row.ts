@@ -40,7 +40,7 @@ export function createRowReader(
   const readDate = memoize((text: string) =>
     parseDate(text, mapping.dateFormat, table.serialEpoch),
   );
-  const readStatus = createStatusReader(table, mapping, labels);
+  const readStatus = createStatusReader(table, mapping, labels, typeColumn);
   const readSummaryReason = createSummaryReader(mapping, typeColumn, dataRows);
   const alignRow = createRowAligner(table, mapping, dataRows);
   let areDatesImplied: boolean | undefined;
@@ -84,7 +84,7 @@ export function createRowReader(
   };
 }
 
-function findTypeColumn(labels: string[]): number | null {
+export function findTypeColumn(labels: string[]): number | null {
   const index = labels
     .map(findHeaderConcepts)
     .findIndex((concepts) => concepts.size === 1 && hasConcept(concepts, "type", "reference"));

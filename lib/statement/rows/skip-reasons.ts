@@ -1,6 +1,7 @@
 import { memoize } from "@/lib/collections";
 import { isBlankCell } from "../cell-kinds";
 import type { ColumnMapping } from "../column-mapping";
+import { getDataRows } from "../header-row";
 import type { SkipReason } from "../parsed-statement";
 import { getCell, getCellText, type StatementTable, type TableRow } from "../statement-table";
 import { findHeaderConcepts } from "../vocabulary/header-concepts";
@@ -12,29 +13,37 @@ import {
   SUMMARY_PREFIX_LENGTH,
 } from "../vocabulary/summary-phrases";
 import { findPendingLineNumbers } from "./pending-sections";
+import { createPendingTypeReader } from "./pending-types";
 
 const TRUE_PATTERN = /^(?:true|yes|y|1)$/i;
 
 /** Returns a function that says why a row moved no money, or null when it did. */
 export function createStatusReader(
   table: StatementTable,
-  { statusColumn, balanceColumn }: ColumnMapping,
+  { headerRowIndex, statusColumn, balanceColumn }: ColumnMapping,
   labels: string[],
+  typeColumn: number | null,
 ): (row: TableRow, hasAmount: boolean) => SkipReason | null {
   const readStatus = memoize(findStatus);
   const readDirection = memoize(findDirection);
   const pendingLineNumbers = findPendingLineNumbers(table);
+  const dataRows = getDataRows(table, headerRowIndex);
+  const hasPendingType = createPendingTypeReader(dataRows, typeColumn, balanceColumn);
   const findColumn = (concept: HeaderConcept) =>
     labels.findIndex((label) => findHeaderConcepts(label).has(concept));
   const [impactColumn, declineColumn] = [findColumn("balanceImpact"), findColumn("declineReason")];
+  const valueDateColumn = findColumn("secondaryDate");
   // A column headed "Pending" holds a flag, or an amount that is only reserved.
   const holdColumn = labels.findIndex((label) => findStatus(label) === "pending");
+
+  const isPendingText = (text: string) => !/\d/.test(text) && readStatus(text) === "pending";
 
   function isPending(row: TableRow, hasAmount: boolean): boolean {
     const holdText = holdColumn < 0 ? "" : getCellText(row, holdColumn);
     if (!hasAmount) return holdText !== "";
     if (holdText !== "" && TRUE_PATTERN.test(holdText)) return true;
-    if (pendingLineNumbers.has(row.lineNumber)) return true;
+    if (pendingLineNumbers.has(row.lineNumber) || hasPendingType(row)) return true;
+    if (valueDateColumn >= 0 && isPendingText(getCellText(row, valueDateColumn))) return true;
     // The word alone could start a shop's name; a booked row would also have a balance.
     const lacksBalance = balanceColumn !== null && isBlankCell(getCell(row, balanceColumn));
     return lacksBalance && row.cells.some((cell) => startsWithPendingWord(String(cell)));

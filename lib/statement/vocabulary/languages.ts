@@ -46,6 +46,8 @@ export type HeaderConcept =
   | "total"
   | "fee"
   | "net"
+  /** The figure leaves out the fee, although its heading may say "total". */
+  | "gross"
   | "original"
   | "billed"
   | "currency"
@@ -59,6 +61,8 @@ export type HeaderConcept =
   | "memo"
   | "type"
   | "reference"
+  /** A bare "Code" is a free-text field of a payment in some countries. */
+  | "code"
   /** The column's figures are cents or pence. */
   | "minorUnit"
   /** The column says whether the row is a debit, a credit or neither. */
@@ -68,6 +72,10 @@ export type HeaderConcept =
   /** The file is a broker's. */
   | "security"
   | "card"
+  /** The file is a bank account's, unless another heading names a card. */
+  | "bankAccount"
+  /** A time of day, which some files write together with the date. */
+  | "time"
   | "unrelated";
 
 /** What a phrase in a row says about the row. */
@@ -77,13 +85,15 @@ export type MarkerKind =
   /** Joins a balance or total phrase to its date: "as of". */
   | "suffix"
   | "pending"
-  /** One word that precedes the description of a pending row. */
+  /** One word that precedes the description of a pending row, or is its type. */
   | "pendingPrefix"
   | "declined"
   | "reverted"
   | "completed"
   | "debit"
   | "credit"
+  /** A transaction type that is always spending. */
+  | "purchase"
   | "income"
   | "cardPayment"
   /** A `cardPayment` phrase that only the card's issuer writes, and never the paying bank. */

@@ -53,6 +53,11 @@ export function startsWithPendingWord(text: string): boolean {
   );
 }
 
+/** Returns the kinds of the marker phrase that is the whole of `text`. */
+export function findWholeMarkers(text: string): MarkerKind[] {
+  return text.length > MAX_MARKER_LENGTH ? [] : getMarkerIndex().matchWhole(normalizePhrase(text));
+}
+
 /** Returns the kinds of the marker phrases anywhere in the start of `text`. */
 export function findMarkers(text: string): Set<MarkerKind> {
   return getMarkerIndex().matchParts(normalizePhrase(text.slice(0, MAX_SEARCH_LENGTH)));
