@@ -9,6 +9,8 @@ import { createSubtask, type Task } from "@/lib/tasks/task";
 
 /** The share of the progress bar that reading the table takes. */
 const READ_PROGRESS_SHARE = 0.7;
+/** The whole file is detected once its account is chosen; its currency shows in the first rows. */
+const CURRENCY_SAMPLE_ROW_COUNT = 500;
 
 export type OpenedStatement = {
   /** Kept so that the file can be read again in another encoding. */
@@ -45,8 +47,9 @@ export async function openStatement(
   if (!result.ok) return result;
   const table = result.value;
   const detectionTask = createSubtask(task, READ_PROGRESS_SHARE, 1);
-  const { mapping } = await detectMapping(table, { accountCurrency: baseCurrency }, detectionTask);
-  const fileCurrency = previewRows(table, mapping, baseCurrency, 1).statementCurrency;
+  const sample = { ...table, rows: table.rows.slice(0, CURRENCY_SAMPLE_ROW_COUNT) };
+  const { mapping } = await detectMapping(sample, { accountCurrency: baseCurrency }, detectionTask);
+  const fileCurrency = previewRows(sample, mapping, baseCurrency, 1).statementCurrency;
   const headerSignature = getHeaderSignature(table);
   return { ok: true, value: { bytes, table, headerSignature, fileCurrency } };
 }
