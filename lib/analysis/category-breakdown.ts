@@ -12,7 +12,7 @@ export type CategorySpending = {
   change: SpendingChange | null;
 };
 
-export type CategoryChange = CategorySpending & { change: SpendingChange };
+export type ChangedCategory = CategorySpending & { change: SpendingChange };
 
 /** Returns the categories with spending in `months` or a change to report, largest first. */
 export function listCategorySpending(
@@ -42,7 +42,7 @@ export function listCategorySpending(
 }
 
 /** Returns the categories that changed, by the size of the change in money, largest first. */
-export function rankCategoryChanges(categories: readonly CategorySpending[]): CategoryChange[] {
+export function rankCategoryChanges(categories: readonly CategorySpending[]): ChangedCategory[] {
   return categories
     .flatMap(({ change, ...category }) =>
       change && change.kind !== "flat" ? [{ ...category, change }] : [],
