@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { FilterChip } from "@/components/ui/filter-chip";
 import { PickerSheet } from "@/components/ui/picker-sheet";
 import { useAccounts } from "@/hooks/use-accounts";
-import { useFormatters } from "@/hooks/use-formatters";
+import { useAccountSubtitle } from "./use-account-subtitle";
 
 type AccountFilterChipProps = {
   accountId: string | undefined;
@@ -15,14 +15,14 @@ type AccountFilterChipProps = {
 export function AccountFilterChip(props: AccountFilterChipProps): ReactNode {
   const { accountId, onChange, inactiveLabel } = props;
   const { t } = useTranslation();
-  const { formatDateRange } = useFormatters();
+  const getSubtitle = useAccountSubtitle();
   const [isOpen, setIsOpen] = useState(false);
   const { data: accounts = [] } = useAccounts();
   const selectedAccount = accounts.find(({ id }) => id === accountId);
-  const accountOptions = accounts.map(({ id, name, currency, coverage }) => ({
-    value: id,
-    title: name,
-    subtitle: coverage ? `${currency} · ${formatDateRange(coverage, "medium")}` : currency,
+  const accountOptions = accounts.map((account) => ({
+    value: account.id,
+    title: account.name,
+    subtitle: getSubtitle(account),
   }));
   return (
     <>

@@ -6,7 +6,7 @@ import { ListCard } from "@/components/ui/card";
 import { ListRow, RowValue } from "@/components/ui/list-row";
 import { SectionHeader } from "@/components/ui/section-header";
 import { useFormatters } from "@/hooks/use-formatters";
-import { divideOrZero } from "@/lib/analysis/monthly-total";
+import { divideOrZero } from "@/lib/analysis/divide-or-zero";
 import type { Category } from "@/lib/db/schema/categories";
 import { openMerchant, openTransactionList } from "@/lib/navigation";
 import type { CategoryReport } from "@/lib/reports/category-report";

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { Stat } from "@/components/ui/stat-row";
 import { useFormatters } from "@/hooks/use-formatters";
-import { divideOrZero } from "@/lib/analysis/monthly-total";
+import { divideOrZero } from "@/lib/analysis/divide-or-zero";
 import type { Category } from "@/lib/db/schema/categories";
 import { type AnalysisSelection, selectMonth } from "@/lib/reports/analysis-scope";
 import type { CategoryReport } from "@/lib/reports/category-report";

@@ -7,7 +7,7 @@ import { SectionHeader } from "@/components/ui/section-header";
 import type { Stat } from "@/components/ui/stat-row";
 import { useFormatters } from "@/hooks/use-formatters";
 import { CHART_MONTH_COUNT } from "@/lib/analysis/chart-window";
-import { divideOrZero } from "@/lib/analysis/monthly-total";
+import { divideOrZero } from "@/lib/analysis/divide-or-zero";
 import { addMonthsToMonth, getMonth, getMonthRange } from "@/lib/dates/iso-month";
 import { openCategory, openTransaction, openTransactionList } from "@/lib/navigation";
 import type { MerchantReport } from "@/lib/reports/merchant-report";

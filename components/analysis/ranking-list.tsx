@@ -10,7 +10,7 @@ import { ScrollContent, useContentStyle } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import { useCategory } from "@/hooks/use-categories";
 import { useFormatters } from "@/hooks/use-formatters";
-import { divideOrZero } from "@/lib/analysis/monthly-total";
+import { divideOrZero } from "@/lib/analysis/divide-or-zero";
 import { openMerchant } from "@/lib/navigation";
 import {
   getEntryKey,

@@ -8,7 +8,7 @@ import { Text } from "@/components/ui/text";
 import { useCategories } from "@/hooks/use-categories";
 import { useFormatters } from "@/hooks/use-formatters";
 import { usePalette } from "@/hooks/use-theme";
-import { divideOrZero } from "@/lib/analysis/monthly-total";
+import { divideOrZero } from "@/lib/analysis/divide-or-zero";
 import { sumBy } from "@/lib/collections";
 import { TOP_FIVE } from "@/lib/reports/ranked-payments";
 import { getEntryKey, type TopExpensesPage } from "@/lib/reports/top-expenses-report";

@@ -3,10 +3,10 @@ import Plus from "lucide-react-native/icons/plus";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useAccountSubtitle } from "@/components/accounts/use-account-subtitle";
 import { ListCard } from "@/components/ui/card";
 import { IconTile } from "@/components/ui/icon-tile";
 import { OptionRow } from "@/components/ui/option-row";
-import { useFormatters } from "@/hooks/use-formatters";
 import type { AccountWithCoverage } from "@/lib/db/accounts";
 
 type AccountListProps = {
@@ -22,18 +22,18 @@ export function AccountList({
   onSelect,
 }: AccountListProps): ReactNode {
   const { t } = useTranslation();
-  const { formatDateRange } = useFormatters();
+  const getSubtitle = useAccountSubtitle();
   return (
     <View role="radiogroup" aria-label={t("common.account")}>
       <ListCard>
-        {accounts.map(({ id, name, currency, coverage }) => (
+        {accounts.map((account) => (
           <OptionRow
-            key={id}
-            title={name}
-            subtitle={coverage ? `${currency} · ${formatDateRange(coverage, "medium")}` : currency}
+            key={account.id}
+            title={account.name}
+            subtitle={getSubtitle(account)}
             leading={<IconTile icon={Landmark} />}
-            isSelected={id === selectedAccountId}
-            onSelect={() => onSelect(id)}
+            isSelected={account.id === selectedAccountId}
+            onSelect={() => onSelect(account.id)}
           />
         ))}
         <OptionRow

@@ -10,7 +10,7 @@ import { ListRow, RowValue } from "@/components/ui/list-row";
 import { SectionHeader } from "@/components/ui/section-header";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { useFormatters } from "@/hooks/use-formatters";
-import { divideOrZero } from "@/lib/analysis/monthly-total";
+import { divideOrZero } from "@/lib/analysis/divide-or-zero";
 import type { OverviewReport } from "@/lib/reports/overview-report";
 import { type Grouping, openFullBreakdown, useBreakdownEntries } from "./use-breakdown-entries";
 

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { CategoryTile } from "@/components/categories/category-tile";
 import { Badge } from "@/components/ui/badge";
 import { Button } from "@/components/ui/button";
+import { DecisionButtons } from "@/components/ui/decision-buttons";
 import { ListRow, RowValue } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
 import { useCategory } from "@/hooks/use-categories";
@@ -13,7 +14,6 @@ import type { SeriesActions } from "@/hooks/use-series-actions";
 import type { SeriesSummary } from "@/lib/db/series-summaries";
 import { openSeries } from "@/lib/navigation";
 import type { SeriesGroup } from "@/lib/recurring/group-series";
-import { DecisionButtons } from "./decision-buttons";
 
 type SeriesRowProps = { series: SeriesSummary; group: SeriesGroup; actions: SeriesActions };
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { FieldRow } from "@/components/import/mapping/field-row";
 import { ListCard } from "@/components/ui/card";
+import { FieldRow } from "@/components/ui/field-row";
 import { ListRow } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
 import { useAnnouncement } from "@/hooks/use-announcement";

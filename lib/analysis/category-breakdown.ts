@@ -2,7 +2,8 @@ import { groupBy } from "@/lib/collections";
 import type { IsoMonth } from "@/lib/dates/iso-month";
 import { type ComparisonPlan, compareSpending } from "./comparison";
 import { describeChange, type SpendingChange } from "./describe-change";
-import { divideOrZero, type MonthlyTotal, sumMonths } from "./monthly-total";
+import { divideOrZero } from "./divide-or-zero";
+import { type MonthlyTotal, sumMonths } from "./monthly-total";
 
 export type CategorySpending = {
   categoryId: string;

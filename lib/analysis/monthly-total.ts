@@ -31,8 +31,3 @@ export function listMonthTotals(
 ): MonthTotals[] {
   return months.map((month) => ({ month, ...sumMonths(totals, [month]) }));
 }
-
-/** Returns `part / whole`, or 0 when `whole` is 0. */
-export function divideOrZero(part: number, whole: number): number {
-  return whole === 0 ? 0 : part / whole;
-}

@@ -39,6 +39,10 @@ export async function listAccountSummaries(session: Session): Promise<AccountSum
   }));
 }
 
+export async function countAccounts(session: Session): Promise<number> {
+  return await session.$count(accounts);
+}
+
 /** Leaves an account that already has `account.id` unchanged. */
 export async function insertAccountIfMissing(session: Session, account: Account): Promise<void> {
   await session.insert(accounts).values(account).onConflictDoNothing();

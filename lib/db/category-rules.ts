@@ -1,13 +1,8 @@
 import { count, eq, sql } from "drizzle-orm";
+import type { ManualAssignment } from "@/lib/categorization/learn-categories";
 import type { Session } from "./database";
 import { type CategoryRule, categoryRules } from "./schema/categories";
 import { transactions } from "./schema/transactions";
-
-type ManualAssignment = {
-  normalizedMerchant: string;
-  categoryId: string;
-  assignmentCount: number;
-};
 
 export function listCategoryRules(session: Session): Promise<CategoryRule[]> {
   return session.select().from(categoryRules).orderBy(categoryRules.pattern);

@@ -113,7 +113,6 @@ export function listLargestMerchants(
   return session
     .select({
       normalizedMerchant,
-      lastDate: date,
       merchantName,
       categoryId,
       spendingMinor: ranking.spendingMinor,

@@ -1,6 +1,6 @@
 import { sql } from "drizzle-orm";
+import { countAccounts } from "./accounts";
 import type { Session } from "./database";
-import { accounts } from "./schema/accounts";
 import { categories, categoryRules } from "./schema/categories";
 import { importBatches } from "./schema/imports";
 import { transactions } from "./schema/transactions";
@@ -15,7 +15,7 @@ export type RecordCounts = {
 
 export async function countRecords(session: Session): Promise<RecordCounts> {
   return {
-    accountCount: await session.$count(accounts),
+    accountCount: await countAccounts(session),
     categoryCount: await session.$count(categories),
     ruleCount: await session.$count(categoryRules),
     importCount: await session.$count(importBatches),

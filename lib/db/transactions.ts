@@ -1,6 +1,7 @@
-import { eq, or } from "drizzle-orm";
+import { and, eq, or } from "drizzle-orm";
 import { loadAmountSql } from "./amount-sql";
 import type { Session } from "./database";
+import { isInList } from "./json-sql";
 import { accounts } from "./schema/accounts";
 import { type Category, categories } from "./schema/categories";
 import { type ImportBatch, importBatches } from "./schema/imports";
@@ -59,6 +60,20 @@ export async function updateTransaction(
   changes: Partial<Transaction>,
 ): Promise<void> {
   await session.update(transactions).set(changes).where(eq(transactions.id, id));
+}
+
+/** Returns the transactions that changed. */
+export function updateExclusion(
+  session: Session,
+  ids: readonly string[],
+  isExcluded: boolean,
+): Promise<Pick<Transaction, "id" | "accountId" | "normalizedMerchant">[]> {
+  const { id, accountId, normalizedMerchant, excluded } = transactions;
+  return session
+    .update(transactions)
+    .set({ excluded: isExcluded })
+    .where(and(isInList(id, ids), eq(excluded, !isExcluded)))
+    .returning({ id, accountId, normalizedMerchant });
 }
 
 export async function deleteTransactionRow(

@@ -1,17 +1,10 @@
-import { and, count, eq, gt, inArray, type SQL, sql } from "drizzle-orm";
+import { and, gt, inArray, type SQL, sql } from "drizzle-orm";
 import type { DateRange } from "@/lib/dates/iso-date";
 import type { TransferCandidate, TransferPair } from "@/lib/transfers/pair-transfers";
 import type { Session } from "./database";
-import { isInList } from "./json-sql";
-import { accounts } from "./schema/accounts";
-import { type Transaction, transactions } from "./schema/transactions";
+import { transactions } from "./schema/transactions";
 import { type TransferStatus, transferPairs } from "./schema/transfers";
 import { matchesFilter } from "./transaction-filter";
-
-export async function countAccounts(session: Session): Promise<number> {
-  const [row] = await session.select({ accountCount: count() }).from(accounts);
-  return row?.accountCount ?? 0;
-}
 
 /** Deletes the undecided pairs that lie wholly inside the range. */
 export async function deleteSuggestedPairs(
@@ -32,8 +25,8 @@ function isInPair(statuses: TransferStatus[]): SQL {
 }
 
 /**
- * Returns the free transactions in `dateRange` whose amount also came in during it. An excluded one
- * takes part, because its other side may still count.
+ * Returns the unpaired transactions in `dateRange` whose absolute amount equals an incoming amount
+ * in it. An excluded one is included, because its other side may still count.
  */
 export function listTransferCandidates(
   session: Session,
@@ -81,18 +74,4 @@ export async function updatePairStatus(
     .update(transferPairs)
     .set({ status })
     .where(sql`(outgoing_id, incoming_id) in (${selectPairs(pairs)})`);
-}
-
-/** Returns the transactions that changed. */
-export function updateExclusion(
-  session: Session,
-  ids: readonly string[],
-  isExcluded: boolean,
-): Promise<Pick<Transaction, "id" | "accountId" | "normalizedMerchant">[]> {
-  const { id, accountId, normalizedMerchant, excluded } = transactions;
-  return session
-    .update(transactions)
-    .set({ excluded: isExcluded })
-    .where(and(isInList(id, ids), eq(excluded, !isExcluded)))
-    .returning({ id, accountId, normalizedMerchant });
 }

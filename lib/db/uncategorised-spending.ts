@@ -1,5 +1,5 @@
 import { and, count, countDistinct, desc, sql } from "drizzle-orm";
-import { divideOrZero } from "@/lib/analysis/monthly-total";
+import { divideOrZero } from "@/lib/analysis/divide-or-zero";
 import type { IsoDate } from "@/lib/dates/iso-date";
 import { loadAmountSql } from "./amount-sql";
 import type { Session } from "./database";

@@ -15,7 +15,10 @@ export function isSimilarAmount(amountMinor: number, referenceMinor: number): bo
 }
 
 /** Returns the larger amount divided by the smaller one. */
-export function getAmountRatio(left: Charge, right: Charge): number {
+export function getAmountRatio(
+  left: Pick<Charge, "amountMinor">,
+  right: Pick<Charge, "amountMinor">,
+): number {
   return Math.max(left.amountMinor / right.amountMinor, right.amountMinor / left.amountMinor);
 }
 

@@ -1,6 +1,6 @@
 import { countDaysBetween, type IsoDate } from "@/lib/dates/iso-date";
 import { type Cadence, getPeriodDays, PERIODS } from "./cadence";
-import { type Charge, isSimilarAmount } from "./charge";
+import { type Charge, getAmountRatio, isSimilarAmount } from "./charge";
 import { MAXIMUM_PRICE_RATIO } from "./runs";
 import type { SeriesStatus } from "./series-status";
 
@@ -37,8 +37,7 @@ function getAnchorDistance(series: CurrentSeries, decision: Decision): number {
 
   const periodCount = countDaysBetween(decision.chargeDate, charge.date) / getPeriodDays(cadence);
   const shiftPeriods = Math.abs(periodCount - Math.round(periodCount));
-  const amounts = [charge.amountMinor, decision.amountMinor];
-  const priceRatio = Math.max(...amounts) / Math.min(...amounts);
+  const priceRatio = getAmountRatio(charge, decision);
   // A series that was charged another price at the time of the anchor is a parallel plan.
   const isParallel =
     Math.round(periodCount) === 0 || (nextCharge !== undefined && nextCharge !== charges[0]);
@@ -79,7 +78,7 @@ function compareEvidence(left: Evidence, right: Evidence): number {
   );
 }
 
-/** Pairs the series of one merchant and account with their earlier selves, strongest evidence first. */
+/** Pairs `currentSeries` with `knownSeries` of one merchant and account, strongest evidence first. */
 export function matchSeries<Series extends CurrentSeries, Known extends KnownSeries>(
   currentSeries: readonly Series[],
   knownSeries: readonly Known[],

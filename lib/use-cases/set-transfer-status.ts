@@ -1,6 +1,7 @@
 import { groupBy } from "@/lib/collections";
 import type { Session } from "@/lib/db/database";
-import { updateExclusion, updatePairStatus } from "@/lib/db/transfer-pairs";
+import { updateExclusion } from "@/lib/db/transactions";
+import { updatePairStatus } from "@/lib/db/transfer-pairs";
 import type { TransferPair } from "@/lib/transfers/pair-transfers";
 import { refreshRecurringSeries } from "./refresh-recurring-series";
 import type { UseCaseContext } from "./use-case-context";

@@ -1,7 +1,7 @@
 import { type DateRange, padDateRange } from "@/lib/dates/iso-date";
+import { countAccounts } from "@/lib/db/accounts";
 import type { Session } from "@/lib/db/database";
 import {
-  countAccounts,
   deleteSuggestedPairs,
   insertSuggestedPairs,
   listTransferCandidates,

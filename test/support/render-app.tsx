@@ -3,8 +3,11 @@ import { fireEvent, renderRouter, screen } from "expo-router/testing-library";
 import { recogniseCannedText } from "@/dev/fake-recogniser";
 import { openNodeConnection } from "@/dev/node-connection";
 import { ServicesContext } from "@/hooks/use-services";
+import type { SqlConnection } from "@/lib/db/database";
 import type { AppServices } from "@/lib/services/app-services";
 import { getTestTime } from "./test-database";
+
+type RenderOptions = { connection?: SqlConnection; url?: string; services?: Partial<AppServices> };
 
 /**
  * Renders the real routes. Pass the `connection` of a test database to start with data, and render
@@ -13,8 +16,8 @@ import { getTestTime } from "./test-database";
 export function renderApp({
   connection = openNodeConnection(),
   url = "/",
-  services = {} as Partial<AppServices>,
-} = {}) {
+  services = {},
+}: RenderOptions = {}) {
   const appServices: AppServices = {
     openConnection: async () => connection,
     pickFile: async () => ({ ok: false, errorCode: "cancelled" }),

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "@/components/ui/button";
+import { FieldRow } from "@/components/ui/field-row";
 import type { PickerOption } from "@/components/ui/picker-sheet";
 import { Sheet } from "@/components/ui/sheet";
 import { SwitchRow } from "@/components/ui/switch-row";
@@ -12,7 +13,7 @@ import {
   type MappingPatch,
 } from "@/lib/import/correct-mapping";
 import type { ColumnMapping } from "@/lib/statement/column-mapping";
-import { FieldRow, PickerField } from "./field-row";
+import { PickerField } from "./picker-field";
 
 const MAX_SAMPLE_LENGTH = 60;
 

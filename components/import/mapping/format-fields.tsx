@@ -4,7 +4,7 @@ import type { MappedFile, MappingActions } from "@/hooks/use-import-mapping";
 import { DATE_FORMAT_OPTIONS } from "@/lib/statement/column-mapping";
 import { SUPPORTED_ENCODINGS } from "@/lib/statement/encodings";
 import { listHeaderRowCandidates } from "@/lib/statement/list-columns";
-import { PickerField } from "./field-row";
+import { PickerField } from "./picker-field";
 
 export type MappingFieldProps = { mapped: MappedFile; actions: MappingActions };
 

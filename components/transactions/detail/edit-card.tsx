@@ -6,8 +6,8 @@ import { SwitchRow } from "@/components/ui/switch-row";
 import { Text } from "@/components/ui/text";
 import { useSetExcluded } from "@/hooks/use-transaction";
 import type { TransactionDetail } from "@/lib/db/transactions";
-import { CategorySheet } from "./category-sheet";
 import { NoteEditor } from "./note-editor";
+import { TransactionCategorySheet } from "./transaction-category-sheet";
 
 /** What the user can change: category, note and exclusion. */
 export function EditCard({
@@ -48,7 +48,7 @@ export function EditCard({
         />
       </ListCard>
       {openEditor === "category" && (
-        <CategorySheet transaction={transaction} onClose={closeEditor} />
+        <TransactionCategorySheet transaction={transaction} onClose={closeEditor} />
       )}
       {openEditor === "note" && <NoteEditor transaction={transaction} onClose={closeEditor} />}
     </>

@@ -1,14 +1,15 @@
 import Undo2 from "lucide-react-native/icons/undo-2";
-import { type ReactNode, useEffect } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, View } from "react-native";
+import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
+import { useAnnouncement } from "@/hooks/use-announcement";
 import { useCategory } from "@/hooks/use-categories";
 import type { MerchantSorting, SortingStep } from "@/hooks/use-merchant-sorting";
 import { goBack } from "@/lib/navigation";
 
-/** Takes the place of a toast, which would cover the categories of the next merchant. */
+/** Replaces a toast, which would cover the categories of the next merchant. */
 function StepResult({ step: { merchant, change } }: { step: SortingStep }): ReactNode {
   const { t } = useTranslation();
   const name = merchant.merchantName;
@@ -17,9 +18,7 @@ function StepResult({ step: { merchant, change } }: { step: SortingStep }): Reac
     ? t("transactions.similar.ruleToast", { name, category })
     : t("transactions.sort.skippedMerchant", { name });
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   return (
     <Text

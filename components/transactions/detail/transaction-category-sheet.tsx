@@ -34,9 +34,12 @@ function useSimilarHint(transaction: Transaction, categoryId: string): string | 
   return t(`transactions.similar.${scope}`, { name, count });
 }
 
-type CategorySheetProps = { transaction: Transaction; onClose: () => void };
+type TransactionCategorySheetProps = { transaction: Transaction; onClose: () => void };
 
-export function CategorySheet({ transaction, onClose }: CategorySheetProps): ReactNode {
+export function TransactionCategorySheet({
+  transaction,
+  onClose,
+}: TransactionCategorySheetProps): ReactNode {
   const { t } = useTranslation();
   const [categoryId, setCategoryId] = useState(transaction.categoryId);
   const [appliesToSimilar, setAppliesToSimilar] = useState(true);

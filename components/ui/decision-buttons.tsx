@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Button } from "@/components/ui/button";
+import { Button } from "./button";
 
 type Choice = { label: string; accessibilityLabel: string; onPress: () => void };
 
