@@ -1,10 +1,11 @@
+import { groupBy } from "@/lib/collections";
 import type { DraftRow } from "@/lib/screenshot/draft-row";
 import type { PreparedImport, PreparedRow } from "./prepared-import";
 
 export type CategoryChoice = { normalizedMerchant: string; categoryId: string };
 
 type ReviewChoices = {
-  /** A later choice for a merchant replaces an earlier one. */
+  /** A later choice for a merchant replaces an earlier one, but Income only for money in. */
   categoryChoices: readonly CategoryChoice[];
   includedLineNumbers: readonly number[];
 };
@@ -26,14 +27,14 @@ export function applyReviewChoices(
   { categoryChoices, includedLineNumbers }: ReviewChoices,
   incomeCategoryId: string | undefined,
 ): PreparedRow[] {
-  const categoryIdsByMerchant = new Map(
-    categoryChoices.map(({ normalizedMerchant, categoryId }) => [normalizedMerchant, categoryId]),
-  );
+  const choicesByMerchant = groupBy(categoryChoices, (choice) => choice.normalizedMerchant);
   return listIncludedRows(prepared, includedLineNumbers).map((row) => {
-    const categoryId = categoryIdsByMerchant.get(row.normalizedMerchant);
-    if (!categoryId || (categoryId === incomeCategoryId && row.amountMinor < 0)) return row;
+    const choice = choicesByMerchant
+      .get(row.normalizedMerchant)
+      ?.findLast(({ categoryId }) => row.amountMinor > 0 || categoryId !== incomeCategoryId);
+    if (!choice) return row;
     // The source becomes "rule" when the choice is stored as one, which also counts the rule's uses.
-    return { ...row, categoryId, categorySource: "default", ruleId: null };
+    return { ...row, categoryId: choice.categoryId, categorySource: "default", ruleId: null };
   });
 }
 

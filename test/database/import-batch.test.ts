@@ -163,7 +163,11 @@ describe("likely duplicates", () => {
     await storeRows([COFFEE], "screenshot");
     const prepared = await prepareRows([REWORDED_COFFEE, SALARY]);
 
-    const rows = applyReviewChoices(prepared, { categoryChoices: [], includedLineNumbers });
+    const rows = applyReviewChoices(
+      prepared,
+      { categoryChoices: [], includedLineNumbers },
+      undefined,
+    );
 
     expect(getLineNumbers(rows)).toEqual(expected);
   });
@@ -185,7 +189,11 @@ describe("categories", () => {
     const categoryId = await getCategoryId("travel");
     const categoryChoices = [{ normalizedMerchant: "coffee corner", categoryId }];
     const prepared = await prepareRows([COFFEE, COFFEE]);
-    const rows = applyReviewChoices(prepared, { categoryChoices, includedLineNumbers: [] });
+    const rows = applyReviewChoices(
+      prepared,
+      { categoryChoices, includedLineNumbers: [] },
+      undefined,
+    );
     const counts = { rowsTotal: 2, rowsDuplicate: 0, rowsError: 0 };
 
     await saveImportBatch(
