@@ -15,7 +15,7 @@ export function useAccounts(): UseQueryResult<AccountWithCoverage[]> {
 }
 
 export function useAccountSummaries(): UseQueryResult<AccountSummary[]> {
-  return useDatabaseQuery(["account-summaries"], listAccountSummaries);
+  return useDatabaseQuery(["accountSummaries"], listAccountSummaries);
 }
 
 export function useRenameAccount(onSaved: () => void): FormMutation<{ id: string; name: string }> {

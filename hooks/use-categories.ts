@@ -16,7 +16,7 @@ export function useCategory(categoryId: string | undefined): Category | undefine
 }
 
 export function useCategorySummaries(): UseQueryResult<CategorySummary[]> {
-  return useDatabaseQuery(["category-summaries"], listCategorySummaries);
+  return useDatabaseQuery(["categorySummaries"], listCategorySummaries);
 }
 
 export function useSaveCategory(onSaved: () => void): FormMutation<SaveCategoryInput> {

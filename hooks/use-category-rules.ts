@@ -11,7 +11,7 @@ import { useDatabaseQuery, useUseCase } from "./use-database";
 export type RuleWithCategory = { rule: CategoryRule; category: Category };
 
 export function useCategoryRules(): UseQueryResult<RuleWithCategory[]> {
-  return useDatabaseQuery(["rules-with-category"], async (session) => {
+  return useDatabaseQuery(["rulesWithCategory"], async (session) => {
     const categories = await listCategories(session);
     return (await listCategoryRules(session)).flatMap((rule) => {
       const category = categories.find(({ id }) => id === rule.categoryId);

@@ -6,7 +6,7 @@ import { useDatabaseQuery, useUseCase } from "./use-database";
 import { type FormMutation, useFormUseCase } from "./use-form-use-case";
 
 export function useForeignCurrencies(): UseQueryResult<ForeignCurrency[]> {
-  return useDatabaseQuery(["foreign-currencies"], listForeignCurrencies);
+  return useDatabaseQuery(["foreignCurrencies"], listForeignCurrencies);
 }
 
 export function useSetExchangeRate(onSaved: () => void): FormMutation<ExchangeRateInput> {

@@ -4,7 +4,7 @@ import { deleteImportBatch } from "@/lib/use-cases/delete-import-batch";
 import { useDatabaseQuery, useUseCase } from "./use-database";
 
 export function useImportHistory(): UseQueryResult<ImportSummary[]> {
-  return useDatabaseQuery(["import-history"], listImportSummaries);
+  return useDatabaseQuery(["importHistory"], listImportSummaries);
 }
 
 export function useDeleteImport(onDeleted: () => void): UseMutationResult<void, Error, string> {

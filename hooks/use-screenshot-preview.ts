@@ -19,7 +19,7 @@ export function useScreenshotPreview(
   const context = useUseCaseContext();
   return useQuery({
     // Not a database key: refreshing after the save would mark each row as its own duplicate.
-    queryKey: ["screenshot-preview", account.id, rows],
+    queryKey: ["screenshotPreview", account.id, rows],
     queryFn: () => prepareImport(context, { account, source: "screenshot", rows }, createTask()),
     placeholderData: keepPreviousData,
     gcTime: 0,

@@ -28,7 +28,7 @@ export function useSetTheme(): UseMutationResult<void, Error, ThemePreference> {
 export type SettingsSummary = { counts: RecordCounts; currencyUsage: CurrencyUsage };
 
 export function useSettingsSummary(): UseQueryResult<SettingsSummary> {
-  return useDatabaseQuery(["settings-summary"], async (session) => ({
+  return useDatabaseQuery(["settingsSummary"], async (session) => ({
     counts: await countRecords(session),
     currencyUsage: await getCurrencyUsage(session),
   }));

@@ -9,13 +9,13 @@ import { TINT_CLASSES } from "@/components/ui/status-tone";
 import { Text } from "@/components/ui/text";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useHasLargeText } from "@/hooks/use-theme";
-import type { SpendingChange } from "@/lib/analysis/describe-change";
+import type { PeriodChange } from "@/lib/analysis/describe-change";
 
 /** Above this ratio a percentage says less than the amount does. */
 const MAX_PERCENT_RATIO = 9.99;
 
 /** Returns a function that gives a change's size: a percentage where one makes sense, else the amount. */
-export function useChangeSizeFormatter(): (change: SpendingChange) => string {
+export function useChangeSizeFormatter(): (change: PeriodChange) => string {
   const { formatMoney, formatPercent } = useFormatters();
   return ({ ratio, deltaMinor }) =>
     ratio === null || ratio > MAX_PERCENT_RATIO
@@ -23,12 +23,12 @@ export function useChangeSizeFormatter(): (change: SpendingChange) => string {
       : formatPercent(ratio);
 }
 
-function getChangeTone({ deltaMinor }: SpendingChange): "negative" | "positive" {
+function getChangeTone({ deltaMinor }: PeriodChange): "negative" | "positive" {
   return deltaMinor > 0 ? "negative" : "positive";
 }
 
 type ArrowTextProps = {
-  change: SpendingChange;
+  change: PeriodChange;
   text: string;
   variant?: "caption" | "captionStrong" | "amount";
 };
@@ -58,7 +58,7 @@ export function ArrowText({ change, text, variant = "caption" }: ArrowTextProps)
 }
 
 type ChangeCaptionProps = {
-  change: SpendingChange | null;
+  change: PeriodChange | null;
   /** False when the comparison is with one earlier period and not with the usual month. */
   isAgainstUsual?: boolean;
 };
@@ -79,7 +79,7 @@ export function ChangeCaption({ change, isAgainstUsual = true }: ChangeCaptionPr
   );
 }
 
-type ChangeBadgeProps = { change: SpendingChange; reference: string };
+type ChangeBadgeProps = { change: PeriodChange; reference: string };
 
 /** The change beside a large figure: "8% vs November". */
 export function ChangeBadge({ change, reference }: ChangeBadgeProps): ReactNode {

@@ -6,7 +6,7 @@ import Svg, { Line, Rect } from "react-native-svg";
 import { Text } from "@/components/ui/text";
 import { usePalette } from "@/hooks/use-theme";
 import { playSelectionHaptic } from "@/lib/haptics";
-import { ANIMATION_DURATION_MS } from "@/lib/theme/tokens";
+import { CHART_ANIMATION_MS } from "@/lib/theme/tokens";
 
 const PLOT_HEIGHT = 104;
 const MIN_BAR_HEIGHT = 3;
@@ -36,7 +36,7 @@ function BarShape({ x, width, height, color }: BarShapeProps): ReactNode {
   const animatedHeight = useSharedValue(MIN_BAR_HEIGHT);
   useEffect(() => {
     // withTiming jumps to the end under Reduce Motion.
-    animatedHeight.set(withTiming(height, { duration: ANIMATION_DURATION_MS }));
+    animatedHeight.set(withTiming(height, { duration: CHART_ANIMATION_MS }));
   }, [animatedHeight, height]);
   const animatedProps = useAnimatedProps(() => ({
     y: PLOT_HEIGHT - animatedHeight.get(),

@@ -5,7 +5,7 @@ import Svg, { Circle, Path } from "react-native-svg";
 import { Text } from "@/components/ui/text";
 import { usePalette } from "@/hooks/use-theme";
 import { estimateTextWidth } from "@/lib/theme/estimate-text-width";
-import { ANIMATION_DURATION_MS } from "@/lib/theme/tokens";
+import { CHART_ANIMATION_MS } from "@/lib/theme/tokens";
 import { DONUT_SIZE, findSliceAt, layOutDonut, RING_WIDTH } from "./donut-geometry";
 
 const RADIUS = DONUT_SIZE / 2;
@@ -32,7 +32,7 @@ function SweepCover(): ReactNode {
   const { card } = usePalette();
   const progress = useSharedValue(0);
   useEffect(() => {
-    progress.set(withTiming(1, { duration: ANIMATION_DURATION_MS }));
+    progress.set(withTiming(1, { duration: CHART_ANIMATION_MS }));
   }, [progress]);
   const animatedProps = useAnimatedProps(() => ({
     strokeDashoffset: -progress.get() * CIRCUMFERENCE,

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { Skeleton, SummarySkeleton } from "@/components/ui/skeleton";
 
-/** Keeps the place of the month selector, so that the card does not move when it loads. */
+/** Reserves the height of the month selector, so that the card does not move when it loads. */
 export function OverviewSkeleton(): ReactNode {
   return (
     <>

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { getCategoryIcon } from "@/components/categories/category-icons";
 import { useCategories } from "@/hooks/use-categories";
 import { usePalette } from "@/hooks/use-theme";
-import type { SpendingChange } from "@/lib/analysis/describe-change";
+import type { PeriodChange } from "@/lib/analysis/describe-change";
 import { sumBy } from "@/lib/collections";
 import {
   openCategories,
@@ -26,7 +26,7 @@ export type BreakdownEntry = {
   icon: LucideIcon;
   color: string;
   spendingMinor: number;
-  change?: SpendingChange | null;
+  change?: PeriodChange | null;
   paymentCount?: number;
   onPress: () => void;
 };

@@ -17,9 +17,9 @@ export function useRecurringNotices(): (Notice | null)[] {
   const { formatMoney } = useFormatters();
   const { toReview, comingUp } = groupSeries(useUnseenSeries().data ?? [], useToday());
   const newSeries = toReview.filter((series) => series.isUnseen);
-  const dearerSeries = [...comingUp, ...toReview].filter((series) => series.hasUnseenPriceRise);
+  const priceRiseSeries = [...comingUp, ...toReview].filter((series) => series.hasUnseenPriceRise);
   const [firstNew] = newSeries;
-  const [firstDearer] = dearerSeries;
+  const [firstPriceRise] = priceRiseSeries;
   const onPress = (): void => router.navigate("/recurring");
 
   const newSeriesNotice = firstNew && {
@@ -31,13 +31,13 @@ export function useRecurringNotices(): (Notice | null)[] {
     }),
     onPress,
   };
-  const priceRiseNotice = firstDearer && {
+  const priceRiseNotice = firstPriceRise && {
     leading: <IconTile icon={TrendingUp} color={palette.warning} />,
-    title: t("recurring.notice.dearer", { count: dearerSeries.length }),
+    title: t("recurring.notice.priceRise", { count: priceRiseSeries.length }),
     subtitle: t("recurring.notice.riseDetail", {
-      count: dearerSeries.length,
-      name: firstDearer.merchantName,
-      amount: formatMoney(firstDearer.priceChangeMinor, firstDearer.currency),
+      count: priceRiseSeries.length,
+      name: firstPriceRise.merchantName,
+      amount: formatMoney(firstPriceRise.priceChangeMinor, firstPriceRise.currency),
     }),
     onPress,
   };

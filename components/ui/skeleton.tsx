@@ -6,7 +6,7 @@ import { Card, ListCard } from "./card";
 
 const BAR_HEIGHTS = [52, 44, 60, 50, 68, 80, 66, 52, 58, 70, 62, 88];
 
-/** A grey block in the place of content that is loading. `className` gives its size. */
+/** A grey placeholder for content that is loading. `className` gives its size. */
 export function Skeleton({ className }: { className: string }): ReactNode {
   return <View className={cx("rounded-lg bg-muted", className)} />;
 }

@@ -1,7 +1,7 @@
 import { groupBy } from "@/lib/collections";
 import type { IsoMonth } from "@/lib/dates/iso-month";
 import { type ComparisonPlan, compareSpending } from "./comparison";
-import { describeChange, type SpendingChange } from "./describe-change";
+import { describeChange, type PeriodChange } from "./describe-change";
 import { divideOrZero } from "./divide-or-zero";
 import { type MonthlyTotal, sumMonths } from "./monthly-total";
 
@@ -10,10 +10,10 @@ export type CategorySpending = {
   spendingMinor: number;
   /** Of the period's spending, from 0 to 1. */
   share: number;
-  change: SpendingChange | null;
+  change: PeriodChange | null;
 };
 
-export type ChangedCategory = CategorySpending & { change: SpendingChange };
+export type ChangedCategory = CategorySpending & { change: PeriodChange };
 
 /** Returns the categories with spending in `months` or a change to report, largest first. */
 export function listCategorySpending(

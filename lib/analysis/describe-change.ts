@@ -3,7 +3,7 @@ import type { Comparison } from "./comparison";
 /** A change below this share of the reference reads "as usual". */
 const FLAT_RATIO = 0.02;
 
-export type SpendingChange = {
+export type PeriodChange = {
   /** `new`: no spending in the earlier periods. `stopped`: none in the selected period. */
   kind: "up" | "down" | "flat" | "new" | "stopped";
   /** Positive when spending rose. */
@@ -12,7 +12,7 @@ export type SpendingChange = {
   ratio: number | null;
 };
 
-function getChangeKind(comparison: Comparison, ratio: number | null): SpendingChange["kind"] {
+function getChangeKind(comparison: Comparison, ratio: number | null): PeriodChange["kind"] {
   if (comparison.wholeReferenceMinor === 0) return "new";
   if (comparison.currentMinor === 0) return "stopped";
   if (ratio !== null && ratio < FLAT_RATIO) return "flat";
@@ -20,7 +20,7 @@ function getChangeKind(comparison: Comparison, ratio: number | null): SpendingCh
 }
 
 /** Returns null when nothing was spent on either side. */
-export function describeChange(comparison: Comparison): SpendingChange | null {
+export function describeChange(comparison: Comparison): PeriodChange | null {
   const { currentMinor, referenceMinor } = comparison;
   if (currentMinor === 0 && referenceMinor === 0) return null;
   const deltaMinor = currentMinor - referenceMinor;

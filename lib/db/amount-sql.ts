@@ -48,7 +48,7 @@ export async function loadAmountSql(session: Session): Promise<AmountSql> {
     baseAmountMinor,
     hasRate,
     isSpending: sql`(${isMoneyOut} and ${hasRate})`,
-    // sum() passes over the null amount of a transaction without a rate.
+    // sum() ignores the null amount of a transaction without a rate.
     spendingMinor: sql`coalesce(-sum(${baseAmountMinor}) filter (where ${isMoneyOut}), 0)`,
     incomeMinor: sql`coalesce(sum(${baseAmountMinor}) filter (where ${isMoneyIn}), 0)`,
   };

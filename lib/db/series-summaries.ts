@@ -49,7 +49,7 @@ export async function listSeriesSummaries(
     .orderBy(recurringSeries.nextExpected, recurringSeries.normalizedMerchant, recurringSeries.id);
 }
 
-/** Returns the series that are new, or dearer, since the user last opened the Recurring tab. */
+/** Returns the series that are new, or have a price rise, since the user last opened the Recurring tab. */
 export function listUnseenSeries(session: Session): Promise<SeriesSummary[]> {
   const { isUnseen, hasUnseenPriceRise } = recurringSeries;
   return listSeriesSummaries(session, sql`${isUnseen} or ${hasUnseenPriceRise}`);

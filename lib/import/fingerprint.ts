@@ -8,7 +8,7 @@ type FingerprintFields = { date: IsoDate; amountMinor: number; normalizedMerchan
  *
  * The occurrence index counts only rows with the same date, amount and merchant. Two identical
  * purchases therefore differ, and a reordered export gives the same set of fingerprints.
- * Fingerprints in `reservedFingerprints` are passed over.
+ * Fingerprints in `reservedFingerprints` are skipped.
  */
 export function createFingerprinter(
   reservedFingerprints?: ReadonlySet<string>,

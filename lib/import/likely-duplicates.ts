@@ -11,8 +11,8 @@ const getAmountKey = ({ amountMinor, currency }: Payment): string => `${amountMi
  * Pairs `rows` one to one with `storedRows` of the same amount within 3 days. A screenshot and a
  * statement word and date the same payment differently, so fingerprints cannot find these.
  *
- * Both sides are taken in date order and each row takes the earliest stored row in reach, which
- * pairs as many rows as possible.
+ * Both sides are taken in date order and each row takes the earliest stored row in the window,
+ * which pairs as many rows as possible.
  */
 export function matchLikelyDuplicates<Row extends Payment, StoredRow extends Payment>(
   rows: readonly Row[],

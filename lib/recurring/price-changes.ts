@@ -71,7 +71,7 @@ function splitAtSteps(charges: Charge[]): Charge[][] {
   );
 }
 
-/** Splits date-ordered `charges` into stretches at one price. */
+/** Splits date-ordered `charges` into consecutive groups at one price. */
 function listPriceLevels(charges: Charge[]): Charge[][] {
   return hasFixedPrice(charges)
     ? splitAtAmountChanges(removeOutliers(charges))

@@ -4,7 +4,7 @@ import {
   planComparison,
   USUAL_MONTH,
 } from "@/lib/analysis/comparison";
-import { describeChange, type SpendingChange } from "@/lib/analysis/describe-change";
+import { describeChange, type PeriodChange } from "@/lib/analysis/describe-change";
 import {
   listMonthTotals,
   type MonthlyTotal,
@@ -19,7 +19,7 @@ export type MonthSummary = Totals & {
   chartTotals: MonthTotals[];
   /** "Usual month" on screen; null with fewer than 2 complete earlier months. */
   baselineSpendingMinor: number | null;
-  change: SpendingChange | null;
+  change: PeriodChange | null;
   /** The last day that `change` covers when the month is incomplete; otherwise null. */
   cutoffDay: number | null;
 };

@@ -52,7 +52,7 @@ export const SCREEN_MARGIN = 20;
 /** The width that a card's content loses to the screen margins and its own border and padding. */
 export const CARD_INSET = 74;
 
-export const ANIMATION_DURATION_MS = 300;
+export const CHART_ANIMATION_MS = 300;
 
 /** Returns `hexColor` (#RRGGBB) with `opacity` from 0 to 1. */
 export function applyOpacity(hexColor: string, opacity: number): string {

@@ -97,7 +97,15 @@ describe("accounts", () => {
 
     await pressControl(/^Checking/);
     await pressControl("Delete");
-    await screen.findByText(/its 2 transactions \(3 Nov – 5 Dec 2026\)/);
+
+    expect(await screen.findByText(/its 2 transactions \(3 Nov – 5 Dec 2026\)/)).toBeOnTheScreen();
+  });
+
+  it("removes a deleted account from the list", async () => {
+    await openRoute("/settings/accounts");
+
+    await pressControl(/^Checking/);
+    await pressControl("Delete");
     await pressControl("Delete account");
 
     await waitForRemoval("Checking");
@@ -207,7 +215,16 @@ describe("import history", () => {
     await openRoute("/settings/imports");
 
     await pressControl("Delete import statement.csv");
-    await screen.findByText(/^This deletes 2 transactions \(3 Nov – 5 Dec 2026\)/);
+
+    expect(
+      await screen.findByText(/^This deletes 2 transactions \(3 Nov – 5 Dec 2026\)/),
+    ).toBeOnTheScreen();
+  });
+
+  it("removes only the deleted import from the list", async () => {
+    await openRoute("/settings/imports");
+
+    await pressControl("Delete import statement.csv");
     await pressControl("Delete import");
 
     await waitForRemoval("statement.csv");

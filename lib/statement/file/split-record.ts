@@ -73,13 +73,15 @@ function findClosingIndex(texts: string[], startIndex: number): number {
   return startIndex;
 }
 
-/** Splits at every delimiter, then rejoins the pieces of a field whose quotes are still open. */
+/** Splits at every delimiter, then rejoins the fragments of a field whose quotes are still open. */
 function splitMalformedLine(line: string, delimiter: string): string[] {
-  const pieces = line.split(delimiter);
+  const fragments = line.split(delimiter);
   const fields: string[] = [];
-  for (let index = 0; index < pieces.length; index += 1) {
-    const endIndex = pieces[index]?.startsWith(QUOTE) ? findClosingIndex(pieces, index) : index;
-    const field = pieces
+  for (let index = 0; index < fragments.length; index += 1) {
+    const endIndex = fragments[index]?.startsWith(QUOTE)
+      ? findClosingIndex(fragments, index)
+      : index;
+    const field = fragments
       .slice(index, endIndex + 1)
       .join(delimiter)
       .trim();

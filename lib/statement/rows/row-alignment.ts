@@ -87,11 +87,11 @@ function rejoinText(
   extraCount: number,
   delimiter: string,
 ): TableRow | null {
-  const pieces = row.cells.slice(column, column + extraCount + 1);
+  const fragments = row.cells.slice(column, column + extraCount + 1);
 
-  if (extraCount < 1 || !pieces.every(isText)) return null;
+  if (extraCount < 1 || !fragments.every(isText)) return null;
   return {
     ...row,
-    cells: row.cells.toSpliced(column, pieces.length, pieces.join(`${delimiter} `)),
+    cells: row.cells.toSpliced(column, fragments.length, fragments.join(`${delimiter} `)),
   };
 }

@@ -13,7 +13,7 @@ import { createSeriesDatabase } from "./series-database";
 type SeriesDatabase = Awaited<ReturnType<typeof createSeriesDatabase>>;
 
 const STREAMFLIX = createMonthlyRows("STREAMFLIX", "2026-01-05", 999, 4);
-const DEARER_CHARGE: TestRow = ["2026-05-05", "STREAMFLIX", -1299];
+const RAISED_PRICE_CHARGE: TestRow = ["2026-05-05", "STREAMFLIX", -1299];
 const MERCHANT_NAMES = ["ALDER", "BIRCH", "CEDAR", "JUNIPER", "LARCH", "MAPLE", "ROWAN", "WILLOW"];
 
 async function excludeCharge(database: SeriesDatabase, date: string) {
@@ -24,11 +24,11 @@ async function excludeCharge(database: SeriesDatabase, date: string) {
 }
 
 describe("a rerun", () => {
-  it("keeps the id of an undecided series when earlier and dearer charges arrive", async () => {
+  it("keeps the id of an undecided series when earlier and higher charges arrive", async () => {
     const database = await createSeriesDatabase(STREAMFLIX);
     const { id } = await database.getSeries(999);
 
-    await database.importRows([["2025-12-05", "STREAMFLIX", -999], DEARER_CHARGE]);
+    await database.importRows([["2025-12-05", "STREAMFLIX", -999], RAISED_PRICE_CHARGE]);
 
     expect(await database.listSeries()).toMatchObject([
       { id, chargeCount: 6, typicalAmountMinor: 1299, priceChangeMinor: 300 },
@@ -93,7 +93,7 @@ describe("the unseen series", () => {
     const database = await createSeriesDatabase(STREAMFLIX);
     await markSeriesSeen(database.context);
 
-    await database.importRows([DEARER_CHARGE]);
+    await database.importRows([RAISED_PRICE_CHARGE]);
 
     expect(await database.read(listUnseenSeries)).toMatchObject([
       { isUnseen: false, hasUnseenPriceRise: true },
@@ -101,7 +101,7 @@ describe("the unseen series", () => {
   });
 
   it.each([
-    ["a second charge at a raised price", [DEARER_CHARGE], "2026-06-05", -1299],
+    ["a second charge at a raised price", [RAISED_PRICE_CHARGE], "2026-06-05", -1299],
     ["a price cut", [], "2026-05-05", -799],
   ])("leave out %s", async (_, seenRows, date, amountMinor) => {
     const database = await createSeriesDatabase([...STREAMFLIX, ...seenRows]);

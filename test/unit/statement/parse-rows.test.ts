@@ -123,7 +123,7 @@ it.each([
   expect([statementCurrency, rows[0]?.currency]).toEqual([expected, expected ?? "CAD"]);
 });
 
-describe("the Mapping screen's helpers", () => {
+describe("the previews and options of Mapping", () => {
   const lines = ["Statement", ...LEADING_LINES, "2025-03-04,Hotel,,", "2025-03-05,Bar,-2.00,"];
 
   it("previews the first transactions and errors", async () => {
