@@ -51,5 +51,7 @@ function createScreenProject(platform) {
 module.exports = {
   // The first test of a screen suite also transforms every route.
   testTimeout: 600_000,
+  // A worker with a larger heap takes longer to exit than Jest waits, and is reported as leaking.
+  workerIdleMemoryLimit: "700MB",
   projects: [unitProject, createScreenProject("ios"), createScreenProject("android")],
 };

@@ -38,6 +38,15 @@ export function applyReviewChoices(
   });
 }
 
+/** Drops the choices for merchants that left the import when its mapping or account changed. */
+export function listRelevantChoices(
+  categoryChoices: readonly CategoryChoice[],
+  rows: readonly PreparedRow[],
+): CategoryChoice[] {
+  const merchants = new Set(rows.map((row) => row.normalizedMerchant));
+  return categoryChoices.filter((choice) => merchants.has(choice.normalizedMerchant));
+}
+
 /** Returns every prepared row of a screenshot, likely duplicates too, in its draft's category. */
 export function applyDraftCategories(
   prepared: PreparedImport,

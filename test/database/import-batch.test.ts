@@ -3,7 +3,7 @@ import { createAccount } from "@/dev/create-context";
 import { listAccounts } from "@/lib/db/accounts";
 import { listCategoryRules, upsertCategoryRule } from "@/lib/db/category-rules";
 import type { ImportBatch } from "@/lib/db/schema/imports";
-import { applyReviewChoices } from "@/lib/import/review-choices";
+import { applyReviewChoices, listRelevantChoices } from "@/lib/import/review-choices";
 import { createTask, TaskCancelledError } from "@/lib/tasks/task";
 import { prepareImport } from "@/lib/use-cases/prepare-import";
 import { saveImportBatch } from "@/lib/use-cases/save-import-batch";
@@ -182,6 +182,18 @@ describe("categories", () => {
     await storeRows([COFFEE, COFFEE, COFFEE]);
 
     expect(await read(listCategoryRules)).toMatchObject([{ hits: 3 }]);
+  });
+
+  it("drops a Review choice whose merchant is no longer in the import", async () => {
+    const { newRows } = await (await createImporter()).prepareRows([COFFEE]);
+    const choices = ["coffee corner", "bakery"].map((normalizedMerchant) => ({
+      normalizedMerchant,
+      categoryId: "travel",
+    }));
+
+    expect(listRelevantChoices(choices, newRows)).toEqual([
+      { normalizedMerchant: "coffee corner", categoryId: "travel" },
+    ]);
   });
 
   it("stores a category chosen in Review as the merchant's rule", async () => {

@@ -14,7 +14,7 @@ import { useCategories } from "@/hooks/use-categories";
 import { createFileBatch, type ReviewedFile } from "@/hooks/use-import-review";
 import { useImportSave } from "@/hooks/use-import-save";
 import type { PreparedRow } from "@/lib/import/prepared-import";
-import { applyReviewChoices } from "@/lib/import/review-choices";
+import { applyReviewChoices, listRelevantChoices } from "@/lib/import/review-choices";
 import { groupReviewItems, type ReviewGroup } from "@/lib/import/review-groups";
 import { goBack } from "@/lib/navigation";
 import { useAppSelector } from "@/store/store";
@@ -61,7 +61,7 @@ export function ReviewStep({ reviewed }: { reviewed: ReviewedFile }): ReactNode 
   const [editedRow, setEditedRow] = useState<PreparedRow | null>(null);
   const incomeCategory = useCategories().data?.find(({ key }) => key === "income");
   const rows = applyReviewChoices(prepared, choices, incomeCategory?.id);
-  const { categoryChoices } = choices;
+  const categoryChoices = listRelevantChoices(choices.categoryChoices, rows);
   const itemsByGroup = groupReviewItems(statement, prepared, rows);
   const items = itemsByGroup[group];
 
