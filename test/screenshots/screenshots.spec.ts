@@ -64,7 +64,7 @@ test("empty", async ({ page }) => {
 for (const { name, fault } of FAULTS) {
   test(name, async ({ page }) => {
     const captureFrom = async (firstPath: string, screens: ScreenEntry[]): Promise<void> => {
-      await loadApp(page, `${firstPath}?scenario=empty`);
+      await loadApp(page, `${firstPath}?scenario=demo`);
       await setFault(fault)(page);
       await captureScreens(page, name, screens);
     };
