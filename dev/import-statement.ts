@@ -1,4 +1,5 @@
 import type { Account } from "@/lib/db/schema/accounts";
+import { countBatchRows } from "@/lib/import/count-batch-rows";
 import type { Result } from "@/lib/result";
 import type { PickedFile } from "@/lib/services/app-services";
 import { detectMapping } from "@/lib/statement/detect-mapping";
@@ -33,16 +34,14 @@ export async function reviewStatement(
   const accountCurrency = account.currency;
   const { mapping, questions } = await detectMapping(table, { accountCurrency }, task);
   const statement = await parseRows(table, mapping, accountCurrency, task);
-  const { rows, errors, skipped } = statement;
+  const { rows } = statement;
   const { newRows } = await prepareImport(context, { account, source, rows }, task);
   const batch: ImportBatchInput = {
     account,
     source,
     fileName: file.name,
     rows: newRows,
-    rowsTotal: rows.length + errors.length + skipped.length,
-    rowsDuplicate: rows.length - newRows.length,
-    rowsError: errors.length,
+    ...countBatchRows(statement, newRows.length),
     profile: { headerSignature: getHeaderSignature(table), mapping },
   };
   return { ok: true, value: { questions, statement, batch } };

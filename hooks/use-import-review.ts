@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { useDispatch } from "react-redux";
+import { countBatchRows } from "@/lib/import/count-batch-rows";
 import { createSavedMapping } from "@/lib/import/open-statement";
 import type { PreparedImport, PreparedRow } from "@/lib/import/prepared-import";
 import { parseRows } from "@/lib/statement/parse-rows";
@@ -55,9 +56,7 @@ export function createFileBatch(reviewed: ReviewedFile, rows: PreparedRow[]): Im
     rows,
     source: table.source,
     fileName: file.fileName,
-    rowsTotal: statement.rows.length + statement.errors.length + statement.skipped.length,
-    rowsDuplicate: statement.rows.length - rows.length,
-    rowsError: statement.errors.length,
+    ...countBatchRows(statement, rows.length),
     profile: { headerSignature: file.headerSignature, mapping: createSavedMapping(file, reviewed) },
   };
 }
