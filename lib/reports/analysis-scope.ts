@@ -2,13 +2,19 @@ import { CHART_MONTH_COUNT, getWindowEndMonth } from "@/lib/analysis/chart-windo
 import type { ComparisonKind } from "@/lib/analysis/comparison";
 import { type CoveredAccount, describeCoverage, getCutoffDay } from "@/lib/analysis/coverage";
 import type { MonthlyTotal } from "@/lib/analysis/monthly-total";
-import { getEnclosingRange } from "@/lib/dates/iso-date";
-import { getEarlierMonth, getMonthRange, type IsoMonth, listMonths } from "@/lib/dates/iso-month";
+import { type DateRange, getEnclosingRange } from "@/lib/dates/iso-date";
+import {
+  getEarlierMonth,
+  getMonth,
+  getMonthRange,
+  type IsoMonth,
+  listMonths,
+} from "@/lib/dates/iso-month";
 import { listAccounts } from "@/lib/db/accounts";
 import type { AmountSql } from "@/lib/db/amount-sql";
 import type { Session } from "@/lib/db/database";
 import type { Account } from "@/lib/db/schema/accounts";
-import { listMonthlyTotals, listMonthRanges, listMonthsWithData } from "@/lib/db/spending-totals";
+import { listMonthlyTotals, listMonthRanges } from "@/lib/db/spending-totals";
 import type { TransactionFilter } from "@/lib/db/transaction-filter";
 
 /** What the user chose on an analysis screen. Anything missing or out of date gets a default. */
@@ -27,17 +33,14 @@ export type AnalysisScope = {
   accounts: CoveredAccount[];
 };
 
-async function loadCoverage(
-  session: Session,
-  accounts: Account[],
-  month: IsoMonth,
-): Promise<CoveredAccount[]> {
-  const coveredAccounts: CoveredAccount[] = [];
+type AccountMonths = { id: string; name: string; monthRanges: DateRange[] };
+
+async function loadAccountMonths(session: Session, accounts: Account[]): Promise<AccountMonths[]> {
+  const accountMonths: AccountMonths[] = [];
   for (const { id, name } of accounts) {
-    const coverage = describeCoverage(await listMonthRanges(session, id), month);
-    if (coverage) coveredAccounts.push({ id, name, ...coverage });
+    accountMonths.push({ id, name, monthRanges: await listMonthRanges(session, id) });
   }
-  return coveredAccounts;
+  return accountMonths;
 }
 
 /** Returns null when no transaction is stored. */
@@ -47,7 +50,14 @@ export async function loadAnalysisScope(
 ): Promise<AnalysisScope | null> {
   const storedAccounts = (await listAccounts(session)).filter(({ coverage }) => coverage !== null);
   const selectedAccount = storedAccounts.find(({ id }) => id === selection.accountId);
-  const monthsWithData = await listMonthsWithData(session, selectedAccount?.id);
+  const accountMonths = await loadAccountMonths(
+    session,
+    selectedAccount ? [selectedAccount] : storedAccounts,
+  );
+  const allRanges = accountMonths.flatMap(({ monthRanges }) => monthRanges);
+  const monthsWithData = [...new Set(allRanges.map(({ startDate }) => getMonth(startDate)))]
+    .sort()
+    .reverse();
   const [latestMonth] = monthsWithData;
   if (!latestMonth) return null;
 
@@ -60,11 +70,10 @@ export async function loadAnalysisScope(
     windowEndMonth,
     chartMonths: listMonths(windowEndMonth, CHART_MONTH_COUNT),
     monthsWithData,
-    accounts: await loadCoverage(
-      session,
-      selectedAccount ? [selectedAccount] : storedAccounts,
-      month,
-    ),
+    accounts: accountMonths.flatMap(({ id, name, monthRanges }) => {
+      const coverage = describeCoverage(monthRanges, month);
+      return coverage ? [{ id, name, ...coverage }] : [];
+    }),
   };
 }
 
