@@ -2,9 +2,9 @@ import { act, fireEvent, screen, waitFor } from "expo-router/testing-library";
 import { openNodeConnection } from "@/dev/node-connection";
 import { listAccounts } from "@/lib/db/accounts";
 import {
+  COFFEE_FILE,
   chooseFile,
   confirmImport,
-  createCsvFile,
   openReview,
   readSample,
   renderWithFile,
@@ -12,13 +12,6 @@ import {
 } from "../support/import-wizard";
 import { pressControl } from "../support/render-app";
 import { createTestDatabase } from "../support/test-database";
-
-const COFFEE_FILE = createCsvFile(
-  "Date,Description,Amount",
-  "2026-12-14,Coffee Corner 1234,-3.80",
-  "2026-12-15,Coffee Corner 5521,-4.20",
-  "2026-12-16,Alder & Finch salary,900.00",
-);
 
 /** A test database that awaits `beforeInsert` whenever transactions are about to be inserted. */
 function createInterceptedDatabase(beforeInsert: () => Promise<void>) {

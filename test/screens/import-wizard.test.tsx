@@ -2,6 +2,7 @@ import { screen } from "expo-router/testing-library";
 import { createStatementFile } from "@/dev/create-statement-file";
 import { listAccounts } from "@/lib/db/accounts";
 import {
+  COFFEE_FILE,
   chooseFile,
   confirmImport,
   createCsvFile,
@@ -12,13 +13,6 @@ import {
 } from "../support/import-wizard";
 import { pressControl } from "../support/render-app";
 import { createTestDatabase } from "../support/test-database";
-
-const COFFEE_FILE = createCsvFile(
-  "Date,Description,Amount",
-  "2026-12-14,Coffee Corner 1234,-3.80",
-  "2026-12-15,Coffee Corner 5521,-4.20",
-  "2026-12-16,Alder & Finch salary,900.00",
-);
 
 describe("the Account step", () => {
   it("refuses the name of an existing account", async () => {

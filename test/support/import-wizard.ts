@@ -12,6 +12,13 @@ export function createCsvFile(...lines: string[]): PickedFile {
   return { name: "statement.csv", bytes: new TextEncoder().encode(lines.join("\n")) };
 }
 
+export const COFFEE_FILE = createCsvFile(
+  "Date,Description,Amount",
+  "2026-12-14,Coffee Corner 1234,-3.80",
+  "2026-12-15,Coffee Corner 5521,-4.20",
+  "2026-12-16,Alder & Finch salary,900.00",
+);
+
 /** Renders the app with a document picker that returns `file`. */
 export function renderWithFile(connection: SqlConnection, file: PickedFile, url = "/") {
   const pickFile = async () => ({ ok: true, value: file }) as const;
