@@ -3,7 +3,7 @@ import { getMonth, type IsoMonth } from "@/lib/dates/iso-month";
 import { insertAccountIfMissing } from "@/lib/db/accounts";
 import { addRuleHits } from "@/lib/db/category-rules";
 import { insertImportBatch } from "@/lib/db/import-batches";
-import { insertImportedTransactions } from "@/lib/db/imported-transactions";
+import { insertImportedTransactions } from "@/lib/db/insert-transactions";
 import { upsertMappingProfile } from "@/lib/db/mapping-profiles";
 import type { Account } from "@/lib/db/schema/accounts";
 import type { ImportBatch, MappingProfile } from "@/lib/db/schema/imports";
