@@ -12,4 +12,12 @@ describe("foldText", () => {
   ])("folds %s to %s", (text, expected) => {
     expect(foldText(text)).toBe(expected);
   });
+
+  it("folds Latin text the same with and without another script beside it", () => {
+    const latinText = String.fromCharCode(
+      ...Array.from({ length: 224 }, (_, index) => 160 + index),
+    );
+
+    expect(foldText(`${latinText} Ж`)).toBe(`${foldText(latinText)} ж`);
+  });
 });
