@@ -40,7 +40,7 @@ export function createCategorizer({
   }
   const matchRule = createRuleMatcher(rules);
   const learnedCategoryIds = learnCategories(manualAssignments);
-  const searchKeywords = getKeywordSearch(accountCurrency);
+  const searchKeywords = memoize(getKeywordSearch(accountCurrency));
 
   const suggestCategory = (merchant: Merchant, isMoneyIn: boolean): CategorySuggestion => {
     const { normalizedMerchant } = merchant;

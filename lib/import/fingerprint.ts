@@ -2,6 +2,10 @@ import type { IsoDate } from "@/lib/dates/iso-date";
 
 type FingerprintFields = { date: IsoDate; amountMinor: number; normalizedMerchant: string };
 
+function formatFingerprint(fields: FingerprintFields, occurrenceIndex: number): string {
+  return `${fields.date}|${fields.amountMinor}|${fields.normalizedMerchant}|${occurrenceIndex}`;
+}
+
 /**
  * Returns a function that gives each row of one statement its fingerprint. The fingerprint is the
  * joined key itself, so it cannot collide; the unique index adds the account.
@@ -13,12 +17,15 @@ type FingerprintFields = { date: IsoDate; amountMinor: number; normalizedMerchan
 export function createFingerprinter(
   reservedFingerprints?: ReadonlySet<string>,
 ): (fields: FingerprintFields) => string {
+  // Keyed by the first occurrence's fingerprint, so most rows build and hash only one string.
   const occurrenceCounts = new Map<string, number>();
-  return ({ date, amountMinor, normalizedMerchant }) => {
-    const key = `${date}|${amountMinor}|${normalizedMerchant}`;
-    let occurrenceIndex = occurrenceCounts.get(key) ?? 0;
-    while (reservedFingerprints?.has(`${key}|${occurrenceIndex}`)) occurrenceIndex += 1;
-    occurrenceCounts.set(key, occurrenceIndex + 1);
-    return `${key}|${occurrenceIndex}`;
+  return (fields) => {
+    const firstFingerprint = formatFingerprint(fields, 0);
+    let occurrenceIndex = occurrenceCounts.get(firstFingerprint) ?? 0;
+    while (reservedFingerprints?.has(formatFingerprint(fields, occurrenceIndex))) {
+      occurrenceIndex += 1;
+    }
+    occurrenceCounts.set(firstFingerprint, occurrenceIndex + 1);
+    return occurrenceIndex === 0 ? firstFingerprint : formatFingerprint(fields, occurrenceIndex);
   };
 }

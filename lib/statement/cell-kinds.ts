@@ -1,7 +1,7 @@
 import type { IsoDate } from "@/lib/dates/iso-date";
 import type { DateFormat } from "./column-mapping";
 import { parseAmount } from "./parse-amount";
-import { parseDate } from "./parse-date";
+import { createDateReader, parseDate } from "./parse-date";
 import type { Cell, TableRow } from "./statement-table";
 
 const TEXT_DATE_FORMATS: DateFormat[] = ["year_first", "day_first", "month_first"];
@@ -17,12 +17,14 @@ export function isBlankCell(cell: Cell): boolean {
 export function isDateCell(cell: Cell): boolean {
   const text = String(cell);
   if (!/\p{Nd}/u.test(text) || /^\d{6}$/.test(text)) return false;
-  return TEXT_DATE_FORMATS.some((format) => parseDate(text, format) !== null);
+  const readDate = createDateReader(text);
+  return readDate !== null && TEXT_DATE_FORMATS.some(readDate);
 }
 
 /** Returns the date that `text` is under each order that fits it. */
 export function listPossibleDates(text: string): IsoDate[] {
-  return TEXT_DATE_FORMATS.flatMap((format) => parseDate(text, format) ?? []);
+  const readDate = createDateReader(text);
+  return TEXT_DATE_FORMATS.flatMap((format) => readDate?.(format) ?? []);
 }
 
 export function isSerialCell(cell: Cell): boolean {

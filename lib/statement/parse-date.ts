@@ -39,18 +39,22 @@ export function parseDate(
   format: DateFormat,
   serialEpoch: StatementTable["serialEpoch"] = 1900,
 ): IsoDate | null {
+  if (format !== "excel_serial") return createDateReader(String(cell))?.(format) ?? null;
   const rawText = String(cell);
   if (rawText.length > MAX_DATE_LENGTH) return null;
-  const text = normalizeFigure(rawText);
-  if (format === "excel_serial") {
-    const serial = SERIAL_PATTERN.exec(text)?.[1];
-    return serial ? addDaysToDate(SERIAL_DAY_ZERO[serialEpoch], Number(serial)) : null;
-  }
-  const dateText = removeTime(text).replace(REIWA_YEAR_PATTERN, (_, year) =>
+  const serial = SERIAL_PATTERN.exec(normalizeFigure(rawText))?.[1];
+  return serial ? addDaysToDate(SERIAL_DAY_ZERO[serialEpoch], Number(serial)) : null;
+}
+
+/** Splits `text` once, for reading in any order. Returns null when no order can fit it. */
+export function createDateReader(text: string): ((format: DateFormat) => IsoDate | null) | null {
+  if (text.length > MAX_DATE_LENGTH) return null;
+  const dateText = removeTime(normalizeFigure(text)).replace(REIWA_YEAR_PATTERN, (_, year) =>
     String(Number(year) + REIWA_YEAR_OFFSET),
   );
   const compactDigits = COMPACT_PATTERN.exec(dateText)?.[1];
-  if (compactDigits) return parseNumbers(splitCompactDate(compactDigits, format), format);
+  if (compactDigits)
+    return (format) => parseNumbers(splitCompactDate(compactDigits, format), format);
   const numbers = dateText.match(/\d+/g) ?? [];
   if (numbers.length < 2 || numbers.length > 3) return null;
   if (FOREIGN_CHARACTER_PATTERN.test(dateText)) return null;
@@ -58,12 +62,11 @@ export function parseDate(
   // The last month name wins, because "mar" is also Tuesday in several languages.
   const monthWord = numbers.length === 2 ? words.findLast(findMonthNumber) : undefined;
   if (!words.every((word) => word === monthWord || isFiller(word))) return null;
-  if (monthWord === undefined) return parseNumbers(numbers, format);
+  if (monthWord === undefined) return (format) => parseNumbers(numbers, format);
   const [first = "", second = ""] = numbers;
   const month = String(findMonthNumber(monthWord));
-  return format === "year_first"
-    ? buildDate(first, month, second)
-    : buildDate(second, month, first);
+  return (format) =>
+    format === "year_first" ? buildDate(first, month, second) : buildDate(second, month, first);
 }
 
 /** Removes the time of day, so that all the rows of one day have the same text. */
