@@ -1,7 +1,7 @@
 import { and, eq, getTableColumns, or, sql } from "drizzle-orm";
 import type { CategoryKey } from "@/lib/categorization/system-categories";
 import type { IsoDate } from "@/lib/dates/iso-date";
-import type { Charge } from "@/lib/recurring/charge";
+import type { StoredCharge } from "@/lib/recurring/charge";
 import { MINIMUM_CHARGE_COUNT } from "@/lib/recurring/runs";
 import type { Session } from "./database";
 import { isInList } from "./json-sql";
@@ -14,42 +14,46 @@ import { transactions } from "./schema/transactions";
 
 export type MerchantScope = { accountId: string; normalizedMerchants: readonly string[] };
 
+type MerchantCharge = StoredCharge & { currency: string };
+
 export type ChargeGroup = {
   normalizedMerchant: string;
-  currency: string;
   /** Parses on demand, so that the caller can yield between groups. */
-  listCharges: () => Charge[];
+  listCharges: () => MerchantCharge[];
 };
 
-export type LinkedSeries = { row: RecurringSeries; chargeIds: string[] };
+export type LinkedSeries = { row: RecurringSeries; chargeIds: number[] };
 
 /** One array per column is built and parsed faster than one per charge. */
-function parseCharges(json: string): Charge[] {
-  const [rowIds, dates, amounts]: [number[], IsoDate[], number[]] = JSON.parse(json);
+function parseCharges(json: string): MerchantCharge[] {
+  const [ids, dates, amounts, currencies]: [number[], IsoDate[], number[], string[]] =
+    JSON.parse(json);
   return dates.map((date, index) => ({
-    id: String(rowIds[index]),
+    id: ids[index] ?? 0,
     date,
     amountMinor: amounts[index] ?? 0,
+    currency: currencies[index] ?? "",
   }));
 }
 
-/** Returns the spending per merchant and currency, where there is enough of it for a series. */
+/** Returns the spending per merchant, where there is enough of it for a series. */
 export async function listChargeGroups(
   session: Session,
   { accountId, normalizedMerchants }: MerchantScope,
 ): Promise<ChargeGroup[]> {
   // The unary plus keeps SQLite from reading the whole account through its fingerprint index.
-  const rows = await session.values<[string, string, string]>(sql`
-    select normalized_merchant, currency,
-      json_array(json_group_array(rowid), json_group_array(date), json_group_array(-amount_minor))
+  // Grouping by currency too would make it sort the rows.
+  const rows = await session.values<[string, string]>(sql`
+    select normalized_merchant, json_array(
+      json_group_array(rowid), json_group_array(date),
+      json_group_array(-amount_minor), json_group_array(currency))
     from transactions
     where ${isInList(transactions.normalizedMerchant, normalizedMerchants)}
       and +account_id = ${accountId} and amount_minor < 0 and not excluded
-    group by normalized_merchant, currency
+    group by normalized_merchant
     having count(*) >= ${MINIMUM_CHARGE_COUNT}`);
-  return rows.map(([normalizedMerchant, currency, json]) => ({
+  return rows.map(([normalizedMerchant, json]) => ({
     normalizedMerchant,
-    currency,
     listCharges: () => parseCharges(json),
   }));
 }
@@ -59,8 +63,8 @@ export function listLinkedSeries(session: Session, scope: MerchantScope): Promis
     .select({
       row: recurringSeries,
       chargeIds: sql`(
-        select json_group_array(cast(rowid as text)) from transactions
-        where recurring_series_id = recurring_series.id)`.mapWith<(json: string) => string[]>(
+        select json_group_array(rowid) from transactions
+        where recurring_series_id = recurring_series.id)`.mapWith<(json: string) => number[]>(
         JSON.parse,
       ),
     })
@@ -76,14 +80,14 @@ export function listLinkedSeries(session: Session, scope: MerchantScope): Promis
 /** Returns the category key of each charge, by charge id. */
 export async function getCategoryKeys(
   session: Session,
-  chargeIds: readonly string[],
-): Promise<Map<string, CategoryKey | null>> {
-  const rowId = sql`transactions.rowid`.mapWith(String);
+  chargeIds: readonly number[],
+): Promise<Map<number, CategoryKey | null>> {
+  const rowId = sql<number>`transactions.rowid`;
   const rows = await session
     .select({ chargeId: rowId, key: categories.key })
     .from(transactions)
     .innerJoin(categories, eq(categories.id, transactions.categoryId))
-    .where(isInList(rowId, chargeIds.map(Number)));
+    .where(isInList(rowId, chargeIds));
   return new Map(rows.map(({ chargeId, key }) => [chargeId, key]));
 }
 
@@ -112,13 +116,13 @@ export async function upsertSeries(
 /** Sets the series of each charge; null removes the charge from its series. */
 export async function linkCharges(
   session: Session,
-  links: readonly [chargeId: string, seriesId: string | null][],
+  links: readonly [chargeId: number, seriesId: string | null][],
 ): Promise<void> {
   if (links.length === 0) return;
   await session.run(sql`
     update transactions set recurring_series_id = link.value->>1
     from json_each(${JSON.stringify(links)}) as link
-    where transactions.rowid = cast(link.value->>0 as integer)`);
+    where transactions.rowid = link.value->>0`);
 }
 
 export async function clearUnseenFlags(session: Session): Promise<void> {

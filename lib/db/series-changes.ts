@@ -2,7 +2,7 @@ import type { Session } from "./database";
 import { deleteSeries, type LinkedSeries, linkCharges, upsertSeries } from "./recurring-series";
 import type { RecurringSeries } from "./schema/recurring";
 
-function mapChargesToSeries(seriesList: readonly LinkedSeries[]): Map<string, string> {
+function mapChargesToSeries(seriesList: readonly LinkedSeries[]): Map<number, string> {
   return new Map(
     seriesList.flatMap(({ row, chargeIds }) => chargeIds.map((chargeId) => [chargeId, row.id])),
   );

@@ -19,7 +19,7 @@ export type SeriesSummary = RecurringSeries & {
   accountEndDate: IsoDate;
 };
 
-export type SeriesDetail = SeriesSummary & { charges: Charge[] };
+export type SeriesDetail = SeriesSummary & { charges: (Charge & { id: string })[] };
 
 export async function listSeriesSummaries(
   session: Session,

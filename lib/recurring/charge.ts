@@ -2,7 +2,9 @@ import { getMedian, groupBy } from "@/lib/collections";
 import type { IsoDate } from "@/lib/dates/iso-date";
 
 /** One spending transaction. `amountMinor` is positive. */
-export type Charge = { id: string; date: IsoDate; amountMinor: number };
+export type Charge = { date: IsoDate; amountMinor: number };
+
+export type StoredCharge = Charge & { id: number };
 
 export const AMOUNT_TOLERANCE_PERCENT = 10;
 

@@ -1,6 +1,6 @@
 import type { IsoDate } from "@/lib/dates/iso-date";
 import { CADENCES, type Cadence, getNextExpectedDate } from "./cadence";
-import type { Charge } from "./charge";
+import type { StoredCharge } from "./charge";
 import { appendLatestCharges, joinRuns } from "./continue-runs";
 import { findRegularRuns } from "./find-regular-runs";
 import {
@@ -16,7 +16,7 @@ import { compareCharges, type TimedCharge, toTimedCharge } from "./schedule";
 export type DetectedSeries = {
   cadence: Cadence;
   /** By date. */
-  charges: Charge[];
+  charges: StoredCharge[];
   /** The current price, or a recent median for a bill that varies. */
   typicalAmountMinor: number;
   firstDate: IsoDate;
@@ -61,7 +61,7 @@ function toSeries({ cadence, charges, first, last }: Run): DetectedSeries {
  * Finds the series in the spending of one merchant, in one account and one currency.
  * The result is ordered by first date and does not depend on the order of `merchantCharges`.
  */
-export function detectSeries(merchantCharges: Charge[]): DetectedSeries[] {
+export function detectSeries(merchantCharges: StoredCharge[]): DetectedSeries[] {
   const charges = merchantCharges.map(toTimedCharge).sort(compareCharges);
   const first = charges[0];
   const last = charges.at(-1);

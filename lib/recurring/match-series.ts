@@ -1,6 +1,6 @@
 import { countDaysBetween, type IsoDate } from "@/lib/dates/iso-date";
 import { type Cadence, getPeriodDays, PERIODS } from "./cadence";
-import { type Charge, getAmountRatio, isSimilarAmount } from "./charge";
+import { getAmountRatio, isSimilarAmount, type StoredCharge } from "./charge";
 import { MAXIMUM_PRICE_RATIO } from "./runs";
 import type { SeriesStatus } from "./series-status";
 
@@ -14,9 +14,9 @@ type Decision = {
 };
 
 /** A series of an earlier detection. `chargeIds` is empty when only its decision remains. */
-type KnownSeries = { chargeIds: ReadonlySet<string>; decision: Decision | undefined };
+type KnownSeries = { chargeIds: ReadonlySet<number>; decision: Decision | undefined };
 
-type CurrentSeries = { cadence: Cadence; currency: string; charges: Charge[] };
+type CurrentSeries = { cadence: Cadence; currency: string; charges: StoredCharge[] };
 
 function containsAnchor({ currency, charges }: CurrentSeries, decision: Decision): boolean {
   return (

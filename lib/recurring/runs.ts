@@ -43,7 +43,11 @@ export function countOnTimeIntervals(charges: TimedCharge[], cadence: Cadence): 
 /** The base rule: 3 or more charges, all on time and all within 10% of their median. */
 export function meetsBaseRule(charges: TimedCharge[], cadence: Cadence): boolean {
   if (charges.length < MINIMUM_CHARGE_COUNT) return false;
-  if (countOnTimeIntervals(charges, cadence) < charges.length - 1) return false;
+  const isRegular = charges.every((charge, index) => {
+    const next = charges[index + 1];
+    return next === undefined || isOnTime(charge, next, cadence);
+  });
+  if (!isRegular) return false;
   const medianMinor = getMedianAmount(charges);
   return charges.every((charge) => isSimilarAmount(charge.amountMinor, medianMinor));
 }

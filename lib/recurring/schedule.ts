@@ -1,17 +1,21 @@
+import { memoize } from "@/lib/collections";
 import { getDayOfMonth, toDayNumber } from "@/lib/dates/iso-date";
 import { type Cadence, getPeriodDays, isInCadenceWindow, PERIODS } from "./cadence";
-import type { Charge } from "./charge";
+import type { StoredCharge } from "./charge";
 
 /** A charge whose date is parsed once, because detection compares it many times. */
-export type TimedCharge = Charge & { dayNumber: number };
+export type TimedCharge = StoredCharge & { dayNumber: number };
 
 /** The position of a charge on the schedule of an earlier one. */
 export type Interval = { skippedPeriodCount: number; shiftDays: number };
 
 const MAXIMUM_SKIPPED_PERIOD_COUNT = 2;
 
-export function toTimedCharge({ id, date, amountMinor }: Charge): TimedCharge {
-  return { id, date, amountMinor, dayNumber: toDayNumber(date) };
+// Ten years of charges have under 4,000 dates.
+const getDayNumber = memoize(toDayNumber);
+
+export function toTimedCharge({ id, date, amountMinor }: StoredCharge): TimedCharge {
+  return { id, date, amountMinor, dayNumber: getDayNumber(date) };
 }
 
 export function compareCharges(left: TimedCharge, right: TimedCharge): number {

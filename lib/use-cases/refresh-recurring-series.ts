@@ -29,7 +29,7 @@ type MerchantSeries = DetectedSeries &
 type KnownSeries = {
   id: string;
   normalizedMerchant: string;
-  chargeIds: Set<string>;
+  chargeIds: Set<number>;
   row: RecurringSeries | undefined;
   decision: SeriesDecision | undefined;
 };
@@ -42,13 +42,15 @@ async function detectScopeSeries(
   const { accountId } = scope;
   const groups = await listChargeGroups(session, scope);
   const seriesList: Omit<MerchantSeries, "categoryKey">[] = [];
-  for (const [index, { normalizedMerchant, currency, listCharges }] of groups.entries()) {
-    for (const series of detectSeries(listCharges())) {
-      seriesList.push({ ...series, accountId, normalizedMerchant, currency });
+  for (const [index, { normalizedMerchant, listCharges }] of groups.entries()) {
+    for (const [currency, charges] of groupBy(listCharges(), (charge) => charge.currency)) {
+      for (const series of detectSeries(charges)) {
+        seriesList.push({ ...series, accountId, normalizedMerchant, currency });
+      }
     }
     await task.checkpoint(index / groups.length);
   }
-  const getLastChargeId = ({ charges }: DetectedSeries): string => charges.at(-1)?.id ?? "";
+  const getLastChargeId = ({ charges }: DetectedSeries): number => charges.at(-1)?.id ?? 0;
   const categoryKeys = await getCategoryKeys(session, seriesList.map(getLastChargeId));
   return seriesList.map((series) => ({
     ...series,
