@@ -1,11 +1,11 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 import { useState } from "react";
+import type { MerchantSpending } from "@/lib/db/merchant-ranking";
 import {
   getSortingSummary,
   getUncategorisedSummary,
   listUncategorisedMerchants,
   type SortingSummary,
-  type UncategorisedMerchant,
   type UncategorisedSummary,
 } from "@/lib/db/uncategorised-spending";
 import { categorizeMerchant } from "@/lib/use-cases/categorize-merchant";
@@ -16,13 +16,13 @@ import { useSingleTap } from "./use-single-tap";
 const QUEUE_LENGTH = 20;
 
 /** A step without a `change` is a skip. */
-export type SortingStep = { merchant: UncategorisedMerchant; change?: CategoryChange };
+export type SortingStep = { merchant: MerchantSpending; change?: CategoryChange };
 
 export type MerchantSorting = {
-  query: UseQueryResult<{ summary: SortingSummary; merchants: UncategorisedMerchant[] }>;
+  query: UseQueryResult<{ summary: SortingSummary; merchants: MerchantSpending[] }>;
   /** Undefined when every merchant is sorted or skipped. */
-  currentMerchant: UncategorisedMerchant | undefined;
-  nextMerchants: UncategorisedMerchant[];
+  currentMerchant: MerchantSpending | undefined;
+  nextMerchants: MerchantSpending[];
   lastStep: SortingStep | undefined;
   selectMerchant: (normalizedMerchant: string) => void;
   chooseCategory: (categoryId: string) => void;

@@ -1,17 +1,16 @@
-import { and, count, desc, eq, max, type SQL, sql } from "drizzle-orm";
+import { and, desc, type SQL, sql } from "drizzle-orm";
 import type { IsoDate } from "@/lib/dates/iso-date";
 import type { Cadence } from "@/lib/recurring/cadence";
 import type { AmountSql } from "./amount-sql";
 import type { Session } from "./database";
+import { type MerchantSpending, type Page, rankMerchants } from "./merchant-ranking";
 import { transactions } from "./schema/transactions";
-import { matchesFilter, type TransactionFilter } from "./transaction-filter";
+import { matchesAggregateFilter, type TransactionFilter } from "./transaction-filter";
 
 /** Bounds the cost of the median for a merchant with thousands of payments. */
 const MAX_EARLIER_PAYMENT_COUNT = 100;
 
 export type RankingFilter = TransactionFilter & { isRecurringHidden?: boolean };
-
-export type Page = { offset: number; limit: number };
 
 export type Payment = {
   id: string;
@@ -25,15 +24,6 @@ export type Payment = {
   cadence: Cadence | null;
 };
 
-export type MerchantSpending = {
-  normalizedMerchant: string;
-  /** The name and category are those of the latest payment. */
-  merchantName: string;
-  categoryId: string;
-  spendingMinor: number;
-  paymentCount: number;
-};
-
 // A dismissed series is one that the user says is not recurring.
 const activeCadence = sql<Cadence | null>`(
   select cadence from recurring_series
@@ -42,7 +32,7 @@ const activeCadence = sql<Cadence | null>`(
 function matchesRanking(amounts: AmountSql, filter: RankingFilter): SQL | undefined {
   const isOneOff = sql`(${transactions.recurringSeriesId} is null or ${activeCadence} is null)`;
   return and(
-    matchesFilter(filter),
+    matchesAggregateFilter(filter),
     amounts.isSpending,
     filter.isRecurringHidden ? isOneOff : undefined,
   );
@@ -90,37 +80,9 @@ export function listLargestMerchants(
   session: Session,
   amounts: AmountSql,
   filter: RankingFilter,
-  { offset, limit }: Page,
+  page: Page,
 ): Promise<MerchantSpending[]> {
-  const { date, normalizedMerchant, merchantName, categoryId } = transactions;
-  const spendingMinor = amounts.spendingMinor.as("spending_minor");
-  // The ranking reads only indexed columns; the table is read for the merchants of the page.
-  const ranking = session
-    .select({
-      // With max() in the select list, SQLite takes the rowid from that row.
-      lastDate: max(date).as("last_date"),
-      lastRowId: sql`rowid`.as("last_rowid"),
-      spendingMinor,
-      paymentCount: count().as("payment_count"),
-    })
-    .from(transactions)
-    .where(matchesRanking(amounts, filter))
-    .groupBy(normalizedMerchant)
-    .orderBy(desc(spendingMinor), normalizedMerchant)
-    .limit(limit)
-    .offset(offset)
-    .as("ranking");
-  return session
-    .select({
-      normalizedMerchant,
-      merchantName,
-      categoryId,
-      spendingMinor: ranking.spendingMinor,
-      paymentCount: ranking.paymentCount,
-    })
-    .from(ranking)
-    .innerJoin(transactions, eq(sql`transactions.rowid`, ranking.lastRowId))
-    .orderBy(desc(ranking.spendingMinor), normalizedMerchant);
+  return rankMerchants(session, amounts, matchesRanking(amounts, filter), page);
 }
 
 /** For each of `payments`, returns the amounts of the latest earlier payments to its merchant. */

@@ -28,17 +28,20 @@ function matchesSearchTerm(term: string): SQL | undefined {
   );
 }
 
+/** The unary plus keeps SQLite off the account's index. */
+function isInAccountUnindexed(accountId: string | undefined): SQL | undefined {
+  return accountId ? sql`+${transactions.accountId} = ${accountId}` : undefined;
+}
+
 /** Lists and analysis share this condition, so a total equals the list that it opens. */
 export function matchesFilter(filter: TransactionFilter): SQL | undefined {
   const { accountId, categoryId, normalizedMerchant, recurringSeriesId } = filter;
   const { startDate, endDate, direction, searchText = "" } = filter;
-  // The unary plus keeps SQLite off the account's index where a narrower one applies.
   const hasNarrowerIndex = Boolean(categoryId || normalizedMerchant || recurringSeriesId);
-  const accountColumn = hasNarrowerIndex
-    ? sql`+${transactions.accountId}`
-    : sql`${transactions.accountId}`;
   return and(
-    accountId ? eq(accountColumn, accountId) : undefined,
+    accountId && !hasNarrowerIndex
+      ? eq(transactions.accountId, accountId)
+      : isInAccountUnindexed(accountId),
     categoryId ? eq(transactions.categoryId, categoryId) : undefined,
     normalizedMerchant ? eq(transactions.normalizedMerchant, normalizedMerchant) : undefined,
     recurringSeriesId ? eq(transactions.recurringSeriesId, recurringSeriesId) : undefined,
@@ -48,4 +51,14 @@ export function matchesFilter(filter: TransactionFilter): SQL | undefined {
     direction === "in" ? gt(transactions.amountMinor, 0) : undefined,
     ...listSearchTerms(searchText).map(matchesSearchTerm),
   );
+}
+
+/**
+ * `matchesFilter` for a query that reads every match. Over all time, scanning the merchant index,
+ * which holds accounts and amounts, is faster than a table lookup per row of the account's index.
+ */
+export function matchesAggregateFilter(filter: TransactionFilter): SQL | undefined {
+  if (filter.startDate) return matchesFilter(filter);
+  const { accountId, ...otherFields } = filter;
+  return and(isInAccountUnindexed(accountId), matchesFilter(otherFields));
 }

@@ -5,7 +5,11 @@ import type { Session } from "./database";
 import { accounts } from "./schema/accounts";
 import { type Category, categories } from "./schema/categories";
 import { type Transaction, transactions } from "./schema/transactions";
-import { matchesFilter, type TransactionFilter } from "./transaction-filter";
+import {
+  matchesAggregateFilter,
+  matchesFilter,
+  type TransactionFilter,
+} from "./transaction-filter";
 
 const PAGE_SIZE = 100;
 
@@ -119,7 +123,7 @@ export async function getTransactionTotals(
       unconvertedCount: sql<number>`count(*) filter (where ${isUnconverted})`,
     })
     .from(transactions)
-    .where(matchesFilter(filter));
+    .where(matchesAggregateFilter(filter));
   if (!totals) throw new Error("The aggregate query returned no row");
   return totals;
 }

@@ -1,8 +1,8 @@
-import { and, count, countDistinct, desc, sql } from "drizzle-orm";
+import { and, countDistinct, sql } from "drizzle-orm";
 import { divideOrZero } from "@/lib/analysis/divide-or-zero";
-import type { IsoDate } from "@/lib/dates/iso-date";
 import { loadAmountSql } from "./amount-sql";
 import type { Session } from "./database";
+import { type MerchantSpending, rankMerchants } from "./merchant-ranking";
 import { transactions } from "./schema/transactions";
 
 const IS_UNCATEGORISED = sql`${transactions.categoryId} = (select id from categories where key = 'uncategorised')`;
@@ -19,16 +19,6 @@ export type UncategorisedSummary = {
 export type SortingSummary = UncategorisedSummary & {
   /** The share of all spending that has a category, from 0 to 1. */
   categorisedShare: number;
-};
-
-export type UncategorisedMerchant = {
-  normalizedMerchant: string;
-  spendingMinor: number;
-  transactionCount: number;
-  lastDate: IsoDate;
-  /** The name and description of the newest transaction. */
-  merchantName: string;
-  description: string;
 };
 
 export async function getUncategorisedSummary(session: Session): Promise<UncategorisedSummary> {
@@ -62,22 +52,8 @@ export async function getSortingSummary(session: Session): Promise<SortingSummar
 export async function listUncategorisedMerchants(
   session: Session,
   limit: number,
-): Promise<UncategorisedMerchant[]> {
-  const { isSpending, spendingMinor } = await loadAmountSql(session);
-  const { normalizedMerchant, merchantName, description, date } = transactions;
-  // Next to max(), SQLite takes the bare columns from the row that has the maximum.
-  return session
-    .select({
-      normalizedMerchant,
-      spendingMinor,
-      transactionCount: count(),
-      lastDate: sql<IsoDate>`max(${date})`,
-      merchantName,
-      description,
-    })
-    .from(transactions)
-    .where(and(IS_UNCATEGORISED, IS_SORTABLE, isSpending))
-    .groupBy(normalizedMerchant)
-    .orderBy(desc(spendingMinor), normalizedMerchant)
-    .limit(limit);
+): Promise<MerchantSpending[]> {
+  const amounts = await loadAmountSql(session);
+  const condition = and(IS_UNCATEGORISED, IS_SORTABLE, amounts.isSpending);
+  return rankMerchants(session, amounts, condition, { offset: 0, limit });
 }

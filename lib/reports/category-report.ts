@@ -1,7 +1,8 @@
 import { USUAL_MONTH } from "@/lib/analysis/comparison";
 import { loadAmountSql } from "@/lib/db/amount-sql";
 import type { Session } from "@/lib/db/database";
-import { listLargestMerchants, type MerchantSpending } from "@/lib/db/spending-rankings";
+import type { MerchantSpending } from "@/lib/db/merchant-ranking";
+import { listLargestMerchants } from "@/lib/db/spending-rankings";
 import type { TransactionFilter } from "@/lib/db/transaction-filter";
 import {
   type AnalysisScope,

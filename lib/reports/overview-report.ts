@@ -4,7 +4,8 @@ import { getPreviousPeriodKind, planComparison, USUAL_MONTH } from "@/lib/analys
 import { loadAmountSql } from "@/lib/db/amount-sql";
 import type { Session } from "@/lib/db/database";
 import { listCurrenciesWithoutRate } from "@/lib/db/exchange-rates";
-import { listLargestMerchants, type MerchantSpending } from "@/lib/db/spending-rankings";
+import type { MerchantSpending } from "@/lib/db/merchant-ranking";
+import { listLargestMerchants } from "@/lib/db/spending-rankings";
 import { listDailySpending } from "@/lib/db/spending-totals";
 import {
   type AnalysisScope,

@@ -1,10 +1,10 @@
 import { getUnusualMultiple } from "@/lib/analysis/unusual-payment";
 import type { AmountSql } from "@/lib/db/amount-sql";
 import type { Session } from "@/lib/db/database";
+import type { Page } from "@/lib/db/merchant-ranking";
 import {
   listEarlierPaymentAmounts,
   listLargestPayments,
-  type Page,
   type Payment,
   type RankingFilter,
 } from "@/lib/db/spending-rankings";

@@ -1,8 +1,8 @@
 import { loadAmountSql } from "@/lib/db/amount-sql";
 import type { Session } from "@/lib/db/database";
+import type { MerchantSpending } from "@/lib/db/merchant-ranking";
 import {
   listLargestMerchants,
-  type MerchantSpending,
   type RankingFilter,
   sumRankedSpending,
 } from "@/lib/db/spending-rankings";

@@ -12,8 +12,8 @@ describe("uncategorised spending", () => {
     const { read } = await createLearningDatabase(DESCRIPTIONS, AMOUNTS);
 
     expect(await read(listMerchants)).toMatchObject([
-      { merchantName: "Zelkova", spendingMinor: 3000, transactionCount: 2, lastDate: "2026-12-14" },
-      { merchantName: "Olmar", spendingMinor: 2000, transactionCount: 1, lastDate: "2026-12-15" },
+      { merchantName: "Zelkova", spendingMinor: 3000, paymentCount: 2, lastDate: "2026-12-14" },
+      { merchantName: "Olmar", spendingMinor: 2000, paymentCount: 1, lastDate: "2026-12-15" },
     ]);
   });
 

@@ -11,16 +11,16 @@ import { ListSkeleton, Skeleton } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { useFormatters } from "@/hooks/use-formatters";
 import type { MerchantSorting } from "@/hooks/use-merchant-sorting";
-import type { UncategorisedMerchant } from "@/lib/db/uncategorised-spending";
+import type { MerchantSpending } from "@/lib/db/merchant-ranking";
 import { openTransactionList } from "@/lib/navigation";
 
-type MerchantProps = { merchant: UncategorisedMerchant };
+type MerchantProps = { merchant: MerchantSpending };
 
 function CurrentMerchant({ merchant }: MerchantProps): ReactNode {
-  const { merchantName, normalizedMerchant, description, transactionCount, lastDate } = merchant;
+  const { merchantName, normalizedMerchant, description, paymentCount, lastDate } = merchant;
   const { t } = useTranslation();
   const { formatDate, formatMoney } = useFormatters();
-  const countText = t("common.transactionCount", { count: transactionCount });
+  const countText = t("common.transactionCount", { count: paymentCount });
   const dateText = t("transactions.sort.lastPaid", { date: formatDate(lastDate, "medium") });
   return (
     <Pressable
@@ -73,7 +73,7 @@ export function MerchantQueue({
               <ListRow
                 key={next.normalizedMerchant}
                 title={next.merchantName}
-                subtitle={t("common.transactionCount", { count: next.transactionCount })}
+                subtitle={t("common.transactionCount", { count: next.paymentCount })}
                 value={<RowValue text={formatMoney(next.spendingMinor)} />}
                 onPress={() => selectMerchant(next.normalizedMerchant)}
               />
