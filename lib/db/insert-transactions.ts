@@ -1,15 +1,22 @@
 import { sql } from "drizzle-orm";
 import { groupBy } from "@/lib/collections";
 import type { PreparedRow } from "@/lib/import/prepared-import";
-import { forEachChunk, type Task } from "@/lib/tasks/task";
+import { createSubtask, forEachChunk, type Task } from "@/lib/tasks/task";
 import { buildSearchIndexText } from "@/lib/text/search-index";
 import type { Session } from "./database";
+import { deferIndexes } from "./defer-indexes";
 import type { ImportBatch } from "./schema/imports";
+import { transactions } from "./schema/transactions";
 
 const INSERT_CHUNK_SIZE = 2000;
+/** An import this many times the stored rows is faster with its indexes built afterwards. */
+const BULK_LOAD_RATIO = 4;
+/** The share of the progress bar that the rows take when the indexes are built after them. */
+const ROWS_PROGRESS_SHARE = 0.7;
 /** A transaction's id is its batch's UUID with the row index as the last 6 hex digits. */
 const ID_PREFIX_LENGTH = 30;
 
+type BatchKey = Pick<ImportBatch, "id" | "accountId">;
 type IndexedRow = { row: PreparedRow; rowIndex: number };
 
 /** Indexes grow fastest in date order. The rows of one day keep the order of the statement. */
@@ -42,9 +49,9 @@ function listColumnValues({ row, rowIndex }: IndexedRow): (string | number)[] {
 }
 
 /** Writes a chunk of rows per statement, because every SQL call crosses to native code. */
-export async function insertImportedTransactions(
+async function insertChunks(
   session: Session,
-  batch: Pick<ImportBatch, "id" | "accountId">,
+  batch: BatchKey,
   rows: readonly PreparedRow[],
   task: Task,
 ): Promise<void> {
@@ -62,4 +69,24 @@ export async function insertImportedTransactions(
       from (select jsonb(value) as value from json_each(${json}) limit -1 offset 0)`);
   };
   await forEachChunk(sortByDate(rows), task, insertChunk, INSERT_CHUNK_SIZE);
+}
+
+export async function insertImportedTransactions(
+  session: Session,
+  batch: BatchKey,
+  rows: readonly PreparedRow[],
+  task: Task,
+): Promise<void> {
+  const isBulkLoad =
+    rows.length > INSERT_CHUNK_SIZE &&
+    rows.length > BULK_LOAD_RATIO * (await session.$count(transactions));
+  if (!isBulkLoad) return insertChunks(session, batch, rows, task);
+  const insertRows = () =>
+    insertChunks(session, batch, rows, createSubtask(task, 0, ROWS_PROGRESS_SHARE));
+  await deferIndexes(
+    session,
+    transactions,
+    insertRows,
+    createSubtask(task, ROWS_PROGRESS_SHARE, 1),
+  );
 }

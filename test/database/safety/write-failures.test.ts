@@ -32,21 +32,22 @@ type PrepareOperation = (fixture: Fixture) => Promise<() => Promise<unknown>>;
 const SERVICES = { deletePickerCopies: async () => undefined };
 const PRIVATE_TEXT_PATTERN = /streamflix|olmar|savings/i;
 
-/** A new account and layout, with rule hits, a series, a transfer and two chunks of rows. */
-const prepareImportSave: PrepareOperation = async ({ context }) => {
+/** A new account and layout, with rule hits, a series, a transfer and `purchaseCount` other rows. */
+async function prepareImportSave({ context }: Fixture, purchaseCount: number) {
   const file = createStatementFile("card.csv", "EUR", [
     ...["2026-10-07", "2026-11-07", "2026-12-07"].map((date) => {
       return { date, description: "STREAMFLIX.COM", amountMinor: -1299 };
     }),
     { date: "2026-12-16", description: "Top-up", amountMinor: 1200 },
-    ...Array(1500).fill({ date: "2026-12-01", description: "Zelkova", amountMinor: -150 }),
+    ...Array(purchaseCount).fill({ date: "2026-12-01", description: "Zelkova", amountMinor: -150 }),
   ]);
   const { value } = await reviewStatement(context, createAccount(context, "Card", "EUR"), file);
   return () => saveImportBatch(context, value.batch, createTask());
-};
+}
 
 const OPERATIONS: Record<string, PrepareOperation> = {
-  saveImportBatch: prepareImportSave,
+  saveImportBatch: (fixture) => prepareImportSave(fixture, 10),
+  "saveImportBatch as a bulk load": (fixture) => prepareImportSave(fixture, 2500),
   async deleteTransaction({ context, findRow }) {
     return () => deleteTransaction(context, findRow("2026-11-05").id);
   },
@@ -142,7 +143,7 @@ describe.each(Object.entries(OPERATIONS))("%s", (_, prepareOperation) => {
 
 it("covers an import that writes to every table that an import can change", async () => {
   const fixture = await createPopulatedDatabase();
-  const saveImport = await prepareImportSave(fixture);
+  const saveImport = await prepareImportSave(fixture, 2500);
   const initialTables = await readAllTables(fixture.connection);
 
   await saveImport();
@@ -163,7 +164,7 @@ it("covers an import that writes to every table that an import can change", asyn
 
 it("stores nothing of an import that fills the disk", async () => {
   const fixture = await createPopulatedDatabase();
-  const saveImport = await prepareImportSave(fixture);
+  const saveImport = await prepareImportSave(fixture, 2500);
   const initialTables = await readAllTables(fixture.connection);
   // SQLite raises a lower limit to the current size, and then reports growth as SQLITE_FULL.
   await fixture.connection.execute("pragma max_page_count = 1", []);
