@@ -1,13 +1,12 @@
+import { listMappingProfiles } from "@/lib/db/mapping-profiles";
 import type { Account } from "@/lib/db/schema/accounts";
 import { countBatchRows } from "@/lib/import/count-batch-rows";
+import { createSavedMapping, mapStatement, openStatement } from "@/lib/import/open-statement";
 import type { Result } from "@/lib/result";
 import type { PickedFile } from "@/lib/services/app-services";
-import { detectMapping } from "@/lib/statement/detect-mapping";
-import { getHeaderSignature } from "@/lib/statement/header-signature";
 import type { MappingQuestion } from "@/lib/statement/mapping-question";
 import { parseRows } from "@/lib/statement/parse-rows";
 import type { ParsedStatement } from "@/lib/statement/parsed-statement";
-import { readTable } from "@/lib/statement/read-table";
 import type { ReadErrorCode } from "@/lib/statement/statement-table";
 import { createTask, type Task } from "@/lib/tasks/task";
 import { prepareImport } from "@/lib/use-cases/prepare-import";
@@ -27,12 +26,18 @@ export async function reviewStatement(
   file: PickedFile,
   task: Task = createTask(),
 ): Promise<Result<ReviewedStatement, ReadErrorCode>> {
-  const tableResult = await readTable(file.bytes, task);
-  if (!tableResult.ok) return tableResult;
-  const table = tableResult.value;
-  const { source } = table;
   const accountCurrency = account.currency;
-  const { mapping, questions } = await detectMapping(table, { accountCurrency }, task);
+  const opened = await openStatement(file.bytes, accountCurrency, task);
+  if (!opened.ok) return opened;
+  const { headerSignature } = opened.value;
+  const profiles = await context.database.read((session) =>
+    listMappingProfiles(session, headerSignature),
+  );
+  const savedMapping = profiles.find(({ accountId }) => accountId === account.id)?.mapping;
+  const mapped = await mapStatement(opened.value, { accountCurrency, savedMapping }, task);
+  if (!mapped.ok) return mapped;
+  const { table, mapping, questions } = mapped.value;
+  const { source } = table;
   const statement = await parseRows(table, mapping, accountCurrency, task);
   const { rows } = statement;
   const { newRows } = await prepareImport(context, { account, source, rows }, task);
@@ -42,7 +47,7 @@ export async function reviewStatement(
     fileName: file.name,
     rows: newRows,
     ...countBatchRows(statement, newRows.length),
-    profile: { headerSignature: getHeaderSignature(table), mapping },
+    profile: { headerSignature, mapping: createSavedMapping(opened.value, mapped.value) },
   };
   return { ok: true, value: { questions, statement, batch } };
 }
