@@ -1,4 +1,3 @@
-import { memoize } from "@/lib/collections";
 import { getDayOfMonth, toDayNumber } from "@/lib/dates/iso-date";
 import { type Cadence, getPeriodDays, isInCadenceWindow, PERIODS } from "./cadence";
 import type { StoredCharge } from "./charge";
@@ -11,11 +10,8 @@ export type Interval = { skippedPeriodCount: number; shiftDays: number };
 
 const MAXIMUM_SKIPPED_PERIOD_COUNT = 2;
 
-// Ten years of charges have under 4,000 dates.
-const getDayNumber = memoize(toDayNumber);
-
 export function toTimedCharge({ id, date, amountMinor }: StoredCharge): TimedCharge {
-  return { id, date, amountMinor, dayNumber: getDayNumber(date) };
+  return { id, date, amountMinor, dayNumber: toDayNumber(date) };
 }
 
 export function compareCharges(left: TimedCharge, right: TimedCharge): number {

@@ -33,7 +33,7 @@ export async function readWorkbook(
     // A row is a sparse array, so one far cell would otherwise cost 16,384 reads.
     if ((sheetRow?.length ?? 0) > MAX_COLUMN_COUNT)
       return { ok: false, errorCode: "too_many_columns" };
-    const errorCode = appendRow(rows, index + 1, Array.from(sheetRow ?? [], readCell));
+    const errorCode = appendRow(rows, index + 1, [...(sheetRow ?? [])].map(readCell));
     if (errorCode) return { ok: false, errorCode };
     if (index % CHECKPOINT_ROW_COUNT === 0)
       await task.checkpoint(0.9 + (0.1 * index) / sheetRows.length);
