@@ -23,3 +23,12 @@ export function createRuleMatcher(
     return undefined;
   };
 }
+
+/** Returns whether a new rule with `pattern` would win over `rules` for a merchant. */
+export function createRuleScope(
+  rules: readonly CategoryRulePattern[],
+  pattern: string,
+): (normalizedMerchant: string) => boolean {
+  const matchRule = createRuleMatcher([...rules, { id: "", pattern, categoryId: "" }]);
+  return (normalizedMerchant) => matchRule(normalizedMerchant)?.pattern === pattern;
+}

@@ -1,5 +1,5 @@
 import { and, gt, ne, not, or, type SQL, sql } from "drizzle-orm";
-import { createRuleMatcher } from "@/lib/categorization/match-rule";
+import { createRuleScope } from "@/lib/categorization/match-rule";
 import { listCategoryRules } from "./category-rules";
 import type { Session } from "./database";
 import { listDistinctValues } from "./distinct-values";
@@ -23,9 +23,7 @@ export type SimilarTransactions = {
 /** Returns the stored merchants for which an import would choose a rule with `pattern`. */
 export async function listRuleMerchants(session: Session, pattern: string): Promise<string[]> {
   const candidates = await listDistinctValues(session, transactions.normalizedMerchant, pattern);
-  const storedRules = await listCategoryRules(session);
-  const matchRule = createRuleMatcher([...storedRules, { id: "", pattern, categoryId: "" }]);
-  return candidates.filter((merchant) => matchRule(merchant)?.pattern === pattern);
+  return candidates.filter(createRuleScope(await listCategoryRules(session), pattern));
 }
 
 /** The transactions whose category a rule would change or take over. Money out is never Income. */

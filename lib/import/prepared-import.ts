@@ -1,3 +1,4 @@
+import type { CategoryRulePattern } from "@/lib/categorization/match-rule";
 import type { CategorySource } from "@/lib/categorization/system-categories";
 import type { IsoDate } from "@/lib/dates/iso-date";
 import type { ParsedRow } from "@/lib/statement/parsed-row";
@@ -24,4 +25,6 @@ export type PreparedImport = {
   newRows: PreparedRow[];
   duplicateRows: PreparedRow[];
   likelyDuplicates: LikelyDuplicate[];
+  /** The stored rules, which a choice in Review competes with. */
+  rules: CategoryRulePattern[];
 };

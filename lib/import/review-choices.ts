@@ -1,4 +1,5 @@
-import { groupBy } from "@/lib/collections";
+import { type CategoryRulePattern, createRuleScope } from "@/lib/categorization/match-rule";
+import { memoize } from "@/lib/collections";
 import type { DraftRow } from "@/lib/screenshot/draft-row";
 import type { PreparedImport, PreparedRow } from "./prepared-import";
 
@@ -21,17 +22,34 @@ function listIncludedRows(
   return newRows.concat(includedRows).sort((left, right) => left.lineNumber - right.lineNumber);
 }
 
+/** Returns the choices that reach a merchant when each is stored as a rule in turn. */
+function createChoiceFinder(
+  storedRules: readonly CategoryRulePattern[],
+  choices: readonly CategoryChoice[],
+): (normalizedMerchant: string) => CategoryChoice[] {
+  const rules = [...storedRules];
+  const scopes = choices.map(({ normalizedMerchant: pattern, categoryId }) => {
+    rules.push({ id: "", pattern, categoryId });
+    return createRuleScope(rules, pattern);
+  });
+  return memoize((merchant) => choices.filter((_, index) => scopes[index]?.(merchant)));
+}
+
 /** Returns the rows of a file as Review shows them, after the user's choices. */
 export function applyReviewChoices(
   prepared: PreparedImport,
   { categoryChoices, includedLineNumbers }: ReviewChoices,
   incomeCategoryId: string | undefined,
 ): PreparedRow[] {
-  const choicesByMerchant = groupBy(categoryChoices, (choice) => choice.normalizedMerchant);
-  return listIncludedRows(prepared, includedLineNumbers).map((row) => {
-    const choice = choicesByMerchant
-      .get(row.normalizedMerchant)
-      ?.findLast(({ categoryId }) => row.amountMinor > 0 || categoryId !== incomeCategoryId);
+  const rows = listIncludedRows(prepared, includedLineNumbers);
+  const findChoices = createChoiceFinder(
+    prepared.rules,
+    listRelevantChoices(categoryChoices, rows),
+  );
+  return rows.map((row) => {
+    const choice = findChoices(row.normalizedMerchant).findLast(
+      ({ categoryId }) => row.amountMinor > 0 || categoryId !== incomeCategoryId,
+    );
     if (!choice) return row;
     // The source becomes "rule" when the choice is stored as one, which also counts the rule's uses.
     return { ...row, categoryId: choice.categoryId, categorySource: "default", ruleId: null };

@@ -1,3 +1,4 @@
+import type { CategoryRulePattern } from "@/lib/categorization/match-rule";
 import { getEnclosingRange, padDateRange } from "@/lib/dates/iso-date";
 import { listCategories } from "@/lib/db/categories";
 import { listCategoryRules, listManualAssignments } from "@/lib/db/category-rules";
@@ -26,6 +27,7 @@ type PrepareImportInput = {
 async function createRowPreparer(
   { database }: UseCaseContext,
   accountCurrency: string,
+  rules: CategoryRulePattern[],
   reservedFingerprints?: ReadonlySet<string>,
 ): Promise<(row: ParsedRow) => PreparedRow> {
   const { createMerchantNormalizer } = await import("@/lib/merchant/normalize-merchant");
@@ -33,7 +35,7 @@ async function createRowPreparer(
   const categorize = await database.read(async (session) => {
     const categories = await listCategories(session);
     return createCategorizer({
-      rules: await listCategoryRules(session),
+      rules,
       manualAssignments: await listManualAssignments(session),
       categoryIdsByKey: new Map(categories.flatMap(({ key, id }) => (key ? [[key, id]] : []))),
       accountCurrency,
@@ -71,26 +73,34 @@ export async function prepareImport(
   task: Task,
 ): Promise<PreparedImport> {
   const dateRange = getEnclosingRange(rows.map(({ date }) => date));
-  if (!dateRange) return { newRows: [], duplicateRows: [], likelyDuplicates: [] };
+  if (!dateRange) return { newRows: [], duplicateRows: [], likelyDuplicates: [], rules: [] };
 
   const isScreenshot = source === "screenshot";
   const accountRange = {
     accountId: account.id,
     ...padDateRange(dateRange, LIKELY_DUPLICATE_WINDOW_DAYS),
   };
-  const { storedFingerprints, similarRows } = await context.database.read(async (session) => ({
-    storedFingerprints: await listFingerprints(session, accountRange),
-    // A screenshot row may repeat any stored row; a file row only one from a screenshot.
-    similarRows: await listStoredPayments(
-      session,
-      accountRange,
-      isScreenshot ? undefined : "screenshot",
-    ),
-  }));
+  const { rules, storedFingerprints, similarRows } = await context.database.read(
+    async (session) => ({
+      rules: await listCategoryRules(session),
+      storedFingerprints: await listFingerprints(session, accountRange),
+      // A screenshot row may repeat any stored row; a file row only one from a screenshot.
+      similarRows: await listStoredPayments(
+        session,
+        accountRange,
+        isScreenshot ? undefined : "screenshot",
+      ),
+    }),
+  );
 
   // A confirmed screenshot row is always imported, so it needs a fingerprint that is still free.
   const reservedFingerprints = isScreenshot ? storedFingerprints : undefined;
-  const prepareRow = await createRowPreparer(context, account.currency, reservedFingerprints);
+  const prepareRow = await createRowPreparer(
+    context,
+    account.currency,
+    rules,
+    reservedFingerprints,
+  );
   const unseenRows: PreparedRow[] = [];
   const duplicateRows: PreparedRow[] = [];
   await forEachChunk(rows, task, (chunk) => {
@@ -110,5 +120,6 @@ export async function prepareImport(
     likelyDuplicates: [...matches]
       .map(([row, storedRow]) => ({ row, storedRow }))
       .sort((left, right) => left.row.lineNumber - right.row.lineNumber),
+    rules,
   };
 }
