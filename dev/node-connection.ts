@@ -1,8 +1,10 @@
 import Sqlite from "better-sqlite3";
 import type { SqlConnection } from "@/lib/db/database";
 
+type NodeConnection = SqlConnection & { close: () => void };
+
 /** Opens better-sqlite3 behind the app's connection type, so Node runs the app's real SQL. */
-export function openNodeConnection(filePath = ":memory:"): SqlConnection {
+export function openNodeConnection(filePath = ":memory:"): NodeConnection {
   const sqlite = new Sqlite(filePath);
   // expo-sqlite starts with foreign keys off; better-sqlite3 would hide a missing pragma.
   sqlite.pragma("foreign_keys = off");
@@ -13,5 +15,6 @@ export function openNodeConnection(filePath = ":memory:"): SqlConnection {
       statement.run(parameters);
       return [];
     },
+    close: () => sqlite.close(),
   };
 }
