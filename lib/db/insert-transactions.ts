@@ -68,7 +68,9 @@ async function insertChunks(
         value->>3, value->>4, value->>5, value->>6, value->>7, value->>8, value->>9, value->>10
       from (select jsonb(value) as value from json_each(${json}) limit -1 offset 0)`);
   };
-  await forEachChunk(sortByDate(rows), task, insertChunk, INSERT_CHUNK_SIZE);
+  const sortedRows = sortByDate(rows);
+  await task.checkpoint(0);
+  await forEachChunk(sortedRows, task, insertChunk, INSERT_CHUNK_SIZE);
 }
 
 export async function insertImportedTransactions(

@@ -1,6 +1,7 @@
 import type { Result } from "@/lib/result";
 import type { ColumnMapping } from "@/lib/statement/column-mapping";
 import { detectMapping, type MappingDetection } from "@/lib/statement/detect-mapping";
+import { findHeaderRowIndex } from "@/lib/statement/header-row";
 import { getHeaderSignature } from "@/lib/statement/header-signature";
 import { previewRows } from "@/lib/statement/parse-rows";
 import { readTable } from "@/lib/statement/read-table";
@@ -48,7 +49,8 @@ export async function openStatement(
   const table = result.value;
   const detectionTask = createSubtask(task, READ_PROGRESS_SHARE, 1);
   const sample = { ...table, rows: table.rows.slice(0, CURRENCY_SAMPLE_ROW_COUNT) };
-  const { mapping } = await detectMapping(sample, { accountCurrency: baseCurrency }, detectionTask);
+  const options = { accountCurrency: baseCurrency, headerRowIndex: findHeaderRowIndex(table) };
+  const { mapping } = await detectMapping(sample, options, detectionTask);
   const fileCurrency = previewRows(sample, mapping, baseCurrency, 1).statementCurrency;
   const headerSignature = getHeaderSignature(table);
   return { ok: true, value: { bytes, table, headerSignature, fileCurrency } };

@@ -9,6 +9,7 @@ import { readWorkbook } from "./file/read-workbook";
 import { findHeaderRowIndex, getDataRows, HEADER_SEARCH_ROW_COUNT } from "./header-row";
 import { MAX_FILE_BYTES, MAX_ROW_COUNT } from "./limits";
 import type { ReadErrorCode, StatementTable } from "./statement-table";
+import { buildLazyTables } from "./vocabulary/create-lazy";
 
 const BINARY_SAMPLE_LENGTH = 1000;
 const MAX_CONTROL_RATIO = 0.05;
@@ -31,8 +32,9 @@ export async function readTable(
   if (!file.ok) return file;
   const result = await splitSingleColumn(file.value, createSubtask(task, 0.95, 0.98));
   if (!result.ok) return result;
-  await task.checkpoint(0.98);
-  const table = await completeYears(result.value, createSubtask(task, 0.98, 1));
+  await buildLazyTables(createSubtask(task, 0.98, 0.99));
+  const table = await completeYears(result.value, createSubtask(task, 0.99, 1));
+  await task.checkpoint(1);
   const errorCode = findTableError(table);
   return errorCode ? { ok: false, errorCode } : { ok: true, value: table };
 }

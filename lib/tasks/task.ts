@@ -1,11 +1,11 @@
-const YIELD_INTERVAL_MS = 40;
-const DEFAULT_CHUNK_SIZE = 500;
+const TIME_SLICE_MS = 45;
+const DEFAULT_CHUNK_SIZE = 250;
 
 /** A long computation that shares the JavaScript thread with the UI. */
 export type Task = {
   /**
    * Call between units of work with the completed fraction, from 0 to 1. Yields to the event loop
-   * when the time slice is used up, and throws `TaskCancelledError` after cancellation.
+   * when another unit would overrun the time slice, and throws `TaskCancelledError` after cancellation.
    */
   checkpoint: (fraction: number) => Promise<void>;
 };
@@ -20,13 +20,18 @@ export class TaskCancelledError extends Error {
 
 export function createTask({ signal, onProgress }: TaskOptions = {}): Task {
   let sliceStartTime = Date.now();
+  let unitStartTime = sliceStartTime;
   return {
     async checkpoint(fraction) {
-      if (Date.now() - sliceStartTime >= YIELD_INTERVAL_MS) {
+      const time = Date.now();
+      // The next unit is expected to take as long as the last.
+      const nextUnitEndTime = time + (time - unitStartTime);
+      if (nextUnitEndTime - sliceStartTime >= TIME_SLICE_MS) {
         onProgress?.(fraction);
         await new Promise((resolve) => setTimeout(resolve, 0));
         sliceStartTime = Date.now();
       }
+      unitStartTime = Date.now();
       if (signal?.aborted) throw new TaskCancelledError();
     },
   };

@@ -1,10 +1,11 @@
 import type { CategoryRulePattern } from "@/lib/categorization/match-rule";
-import { getEnclosingRange, padDateRange } from "@/lib/dates/iso-date";
+import { padDateRange } from "@/lib/dates/iso-date";
 import { listCategories } from "@/lib/db/categories";
 import { listCategoryRules, listManualAssignments } from "@/lib/db/category-rules";
 import { listFingerprints, listStoredPayments } from "@/lib/db/imported-transactions";
 import type { Account } from "@/lib/db/schema/accounts";
 import type { ImportBatch } from "@/lib/db/schema/imports";
+import { findDateRange } from "@/lib/import/find-date-range";
 import { createFingerprinter } from "@/lib/import/fingerprint";
 import {
   LIKELY_DUPLICATE_WINDOW_DAYS,
@@ -72,7 +73,7 @@ export async function prepareImport(
   { account, source, rows }: PrepareImportInput,
   task: Task,
 ): Promise<PreparedImport> {
-  const dateRange = getEnclosingRange(rows.map(({ date }) => date));
+  const dateRange = await findDateRange(rows, task);
   if (!dateRange) return { newRows: [], duplicateRows: [], likelyDuplicates: [], rules: [] };
 
   const isScreenshot = source === "screenshot";
@@ -101,6 +102,7 @@ export async function prepareImport(
     rules,
     reservedFingerprints,
   );
+  await task.checkpoint(0);
   const unseenRows: PreparedRow[] = [];
   const duplicateRows: PreparedRow[] = [];
   await forEachChunk(rows, task, (chunk) => {

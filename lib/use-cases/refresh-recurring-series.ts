@@ -44,11 +44,12 @@ async function detectScopeSeries(
   const seriesList: Omit<MerchantSeries, "categoryKey">[] = [];
   for (const [index, { normalizedMerchant, listCharges }] of groups.entries()) {
     for (const [currency, charges] of groupBy(listCharges(), (charge) => charge.currency)) {
+      await task.checkpoint(index / groups.length);
       for (const series of detectSeries(charges)) {
         seriesList.push({ ...series, accountId, normalizedMerchant, currency });
       }
     }
-    await task.checkpoint(index / groups.length);
+    await task.checkpoint((index + 1) / groups.length);
   }
   const getLastChargeId = ({ charges }: DetectedSeries): number => charges.at(-1)?.id ?? 0;
   const categoryKeys = await getCategoryKeys(session, seriesList.map(getLastChargeId));

@@ -1,4 +1,3 @@
-import { getEnclosingRange } from "@/lib/dates/iso-date";
 import { getMonth, type IsoMonth } from "@/lib/dates/iso-month";
 import { insertAccountIfMissing } from "@/lib/db/accounts";
 import { addRuleHits } from "@/lib/db/category-rules";
@@ -7,6 +6,7 @@ import { insertImportedTransactions } from "@/lib/db/insert-transactions";
 import { upsertMappingProfile } from "@/lib/db/mapping-profiles";
 import type { Account } from "@/lib/db/schema/accounts";
 import type { ImportBatch, MappingProfile } from "@/lib/db/schema/imports";
+import { findDateRange } from "@/lib/import/find-date-range";
 import type { PreparedRow } from "@/lib/import/prepared-import";
 import type { CategoryChoice } from "@/lib/import/review-choices";
 import { createSubtask, type Task } from "@/lib/tasks/task";
@@ -48,7 +48,7 @@ export async function saveImportBatch(
   { account, rows, categoryChoices = [], profile, ...batchFields }: ImportBatchInput,
   task: Task,
 ): Promise<SavedImport> {
-  const dateRange = getEnclosingRange(rows.map(({ date }) => date));
+  const dateRange = await findDateRange(rows, task);
   if (!dateRange) throw new Error("rows must hold at least one row");
 
   const importedAt = context.getCurrentTime().toISOString();
@@ -60,7 +60,6 @@ export async function saveImportBatch(
     importedAt,
     rowsAdded: rows.length,
   };
-  const normalizedMerchants = [...new Set(rows.map((row) => row.normalizedMerchant))];
 
   await context.database.write(async (session) => {
     await insertAccountIfMissing(session, account);
@@ -74,6 +73,7 @@ export async function saveImportBatch(
       await upsertMappingProfile(session, { ...profile, id, accountId, lastUsedAt: importedAt });
     }
     await suggestTransfers(session, dateRange);
+    const normalizedMerchants = [...new Set(rows.map((row) => row.normalizedMerchant))];
     const seriesTask = createSubtask(task, INSERT_PROGRESS_SHARE, 1);
     await refreshRecurringSeries(context, session, { accountId, normalizedMerchants }, seriesTask);
   });

@@ -30,6 +30,20 @@ describe("tasks", () => {
     expect(onProgress.mock.calls).toEqual([[0.2]]);
   });
 
+  it.each([
+    [20, 0],
+    [30, 1],
+  ])("after a first unit of %i ms, yields %i times", async (unitMs, yieldCount) => {
+    const now = jest.spyOn(Date, "now").mockReturnValue(0);
+    const onProgress = jest.fn();
+    const task = createTask({ onProgress });
+
+    now.mockReturnValue(unitMs);
+    await task.checkpoint(0.1);
+
+    expect(onProgress).toHaveBeenCalledTimes(yieldCount);
+  });
+
   it("maps a subtask's progress into its share of the parent", async () => {
     const checkpoint = jest.fn();
     await createSubtask({ checkpoint }, 0.5, 1).checkpoint(0.5);
