@@ -1,8 +1,9 @@
 import { readdirSync } from "node:fs";
 import { isHiddenFromAccessibility } from "@testing-library/react-native";
-import { screen, waitFor } from "expo-router/testing-library";
+import { fireEvent, screen, waitFor } from "expo-router/testing-library";
+import { AccessibilityInfo } from "react-native";
 import type { SqlConnection } from "@/lib/db/database";
-import { renderApp } from "../support/render-app";
+import { pressControl, renderApp } from "../support/render-app";
 import { createTestDatabase, type TestRow } from "../support/test-database";
 
 const CONTROL_ROLE_PATTERN = /^(button|tab|radio|switch|checkbox|img)$/;
@@ -76,4 +77,26 @@ it("gives every control on /onboarding a role and a name", async () => {
   await waitForContent();
 
   expect(listUnlabelledControls()).toEqual([]);
+});
+
+it("hides the screen behind a sheet from screen readers", async () => {
+  renderApp({ connection, url: "/settings/categories" });
+  const category = await screen.findByRole("button", { name: /^Groceries/ });
+
+  await pressControl("Add category");
+
+  await screen.findByLabelText("Category name");
+  expect(isHiddenFromAccessibility(category)).toBe(true);
+});
+
+it("announces a field's error", async () => {
+  const announce = jest.spyOn(AccessibilityInfo, "announceForAccessibility");
+  renderApp({ connection, url: "/settings/categories" });
+  await pressControl("Add category");
+  fireEvent.changeText(await screen.findByLabelText("Category name"), "Groceries");
+
+  await pressControl("Save");
+
+  await screen.findByRole("alert");
+  expect(announce).toHaveBeenCalledWith("You already have a category with this name");
 });
