@@ -22,7 +22,7 @@ function indexMonths(months: string[][]): Map<string, number> {
   return monthsByWord;
 }
 
-const getMonthsByWord = createLazy(
+export const getMonthsByWord = createLazy(
   () => new Map(LANGUAGES.toReversed().flatMap(({ months = [] }) => [...indexMonths(months)])),
 );
 

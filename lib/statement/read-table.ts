@@ -9,7 +9,7 @@ import { readWorkbook } from "./file/read-workbook";
 import { findHeaderRowIndex, getDataRows, HEADER_SEARCH_ROW_COUNT } from "./header-row";
 import { MAX_FILE_BYTES, MAX_ROW_COUNT } from "./limits";
 import type { ReadErrorCode, StatementTable } from "./statement-table";
-import { buildLazyTables } from "./vocabulary/create-lazy";
+import { buildVocabulary } from "./vocabulary/build-vocabulary";
 
 const BINARY_SAMPLE_LENGTH = 1000;
 const MAX_CONTROL_RATIO = 0.05;
@@ -32,7 +32,7 @@ export async function readTable(
   if (!file.ok) return file;
   const result = await splitSingleColumn(file.value, createSubtask(task, 0.95, 0.98));
   if (!result.ok) return result;
-  await buildLazyTables(createSubtask(task, 0.98, 0.99));
+  await buildVocabulary(createSubtask(task, 0.98, 0.99));
   const table = await completeYears(result.value, createSubtask(task, 0.99, 1));
   await task.checkpoint(1);
   const errorCode = findTableError(table);

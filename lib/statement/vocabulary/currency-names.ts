@@ -9,14 +9,14 @@ const LABEL_WORD_PATTERN = /[\p{L}\p{Sc}]+/gu;
 
 const normalizeName = (name: string) => foldText(name).replace(/[.\s]/g, "");
 
-const getCodesByLocalName = createLazy(() => {
+export const getCodesByLocalName = createLazy(() => {
   const entries = LANGUAGES.flatMap(({ currencies = {} }) => Object.entries(currencies));
   return new Map(
     entries.flatMap(([code, names]) => names.map((name) => [normalizeName(name), code] as const)),
   );
 });
 
-const getCurrenciesBySymbol = createLazy(() =>
+export const getCurrenciesBySymbol = createLazy(() =>
   groupBy(ACTIVE_CURRENCIES, ({ symbol }) => normalizeName(symbol)),
 );
 

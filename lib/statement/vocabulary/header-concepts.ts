@@ -5,7 +5,7 @@ import { createPhraseIndex, normalizePhrase } from "./phrase-index";
 const MAX_LABEL_LENGTH = 100;
 const CAMEL_CASE_PATTERN = /([a-z])([A-Z])/g;
 
-const getHeaderIndex = createLazy(() =>
+export const getHeaderIndex = createLazy(() =>
   createPhraseIndex<HeaderConcept>(LANGUAGES.map(({ headers }) => headers)),
 );
 

@@ -12,7 +12,7 @@ const STATUSES = ["declined", "reverted", "pending", "completed"] as const;
 export type Direction = "debit" | "credit";
 type Status = (typeof STATUSES)[number];
 
-const getMarkerIndex = createLazy(() =>
+export const getMarkerIndex = createLazy(() =>
   createPhraseIndex<MarkerKind>(LANGUAGES.map(({ markers }) => markers)),
 );
 

@@ -25,7 +25,7 @@ const getSuffixWords = createLazy(() => {
   return new Set(suffixes.flatMap((suffix) => normalizePhrase(suffix).split(" ")));
 });
 
-const getPrefixes = createLazy(() => {
+export const getSummaryPrefixes = createLazy(() => {
   const lengths = Array.from({ length: SUMMARY_PREFIX_LENGTH + 1 }, (_, length) => length);
   const phrases = [...getReasonsByPhrase().keys()];
   return new Set(phrases.flatMap((phrase) => lengths.map((length) => phrase.slice(0, length))));
@@ -33,7 +33,7 @@ const getPrefixes = createLazy(() => {
 
 /** Returns whether a balance or total phrase starts with `prefix`: a cheap filter to memoise. */
 export function isSummaryPrefix(prefix: string): boolean {
-  return getPrefixes().has(removeSpaces(prefix).slice(0, SUMMARY_PREFIX_LENGTH));
+  return getSummaryPrefixes().has(removeSpaces(prefix).slice(0, SUMMARY_PREFIX_LENGTH));
 }
 
 function isSuffixWord(word: string): boolean {
