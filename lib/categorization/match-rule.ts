@@ -24,11 +24,12 @@ export function createRuleMatcher(
   };
 }
 
-/** Returns whether a new rule with `pattern` would win over `rules` for a merchant. */
+/** Returns a predicate for the merchants for which a new rule with `pattern` wins over `rules`. */
 export function createRuleScope(
   rules: readonly CategoryRulePattern[],
   pattern: string,
 ): (normalizedMerchant: string) => boolean {
   const matchRule = createRuleMatcher([...rules, { id: "", pattern, categoryId: "" }]);
-  return (normalizedMerchant) => matchRule(normalizedMerchant)?.pattern === pattern;
+  return (normalizedMerchant) =>
+    normalizedMerchant.includes(pattern) && matchRule(normalizedMerchant)?.pattern === pattern;
 }
