@@ -2,9 +2,8 @@ import { count, desc, eq, max, type SQL, sql } from "drizzle-orm";
 import type { IsoDate } from "@/lib/dates/iso-date";
 import type { AmountSql } from "./amount-sql";
 import type { Session } from "./database";
+import type { Page } from "./page";
 import { transactions } from "./schema/transactions";
-
-export type Page = { offset: number; limit: number };
 
 export type MerchantSpending = {
   normalizedMerchant: string;

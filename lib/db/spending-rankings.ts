@@ -3,7 +3,8 @@ import type { IsoDate } from "@/lib/dates/iso-date";
 import type { Cadence } from "@/lib/recurring/cadence";
 import type { AmountSql } from "./amount-sql";
 import type { Session } from "./database";
-import { type MerchantSpending, type Page, rankMerchants } from "./merchant-ranking";
+import { type MerchantSpending, rankMerchants } from "./merchant-ranking";
+import type { Page } from "./page";
 import { transactions } from "./schema/transactions";
 import { matchesAggregateFilter, type TransactionFilter } from "./transaction-filter";
 

@@ -54,11 +54,12 @@ export function matchesFilter(filter: TransactionFilter): SQL | undefined {
 }
 
 /**
- * `matchesFilter` for a query that reads every match. Over all time, scanning the merchant index,
- * which holds accounts and amounts, is faster than a table lookup per row of the account's index.
+ * `matchesFilter` for a query that reads every match. Over all time it scans the merchant index,
+ * which holds accounts and amounts, so one account never costs more than all accounts. The
+ * account's own index needs a table lookup per row.
  */
 export function matchesAggregateFilter(filter: TransactionFilter): SQL | undefined {
-  if (filter.startDate) return matchesFilter(filter);
+  if (filter.startDate || filter.searchText) return matchesFilter(filter);
   const { accountId, ...otherFields } = filter;
   return and(isInAccountUnindexed(accountId), matchesFilter(otherFields));
 }

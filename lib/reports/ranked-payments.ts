@@ -1,7 +1,7 @@
 import { getUnusualMultiple } from "@/lib/analysis/unusual-payment";
 import type { AmountSql } from "@/lib/db/amount-sql";
 import type { Session } from "@/lib/db/database";
-import type { Page } from "@/lib/db/merchant-ranking";
+import type { Page } from "@/lib/db/page";
 import {
   listEarlierPaymentAmounts,
   listLargestPayments,
