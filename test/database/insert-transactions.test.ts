@@ -1,7 +1,7 @@
 import { createAccount } from "@/dev/create-context";
 import { reviewStatement } from "@/dev/import-statement";
 import { listTransactionPage } from "@/lib/db/transaction-list";
-import { createTask } from "@/lib/tasks/task";
+import { createTask, TaskCancelledError } from "@/lib/tasks/task";
 import { saveImportBatch } from "@/lib/use-cases/save-import-batch";
 import { createTestDatabase } from "../support/test-database";
 import { describeSchema } from "./safety/database-contents";
@@ -29,10 +29,15 @@ describe("an import that builds its indexes afterwards", () => {
   it("restores the indexes when it is cancelled", async () => {
     const { connection, rows, saveRows, initialSchema } = await prepareBulkLoad();
     const controller = new AbortController();
-    controller.abort();
+    const { execute } = connection;
+    connection.execute = (sql, parameters) => {
+      if (sql.includes("insert into transactions")) controller.abort();
+      return execute(sql, parameters);
+    };
 
-    await saveRows(rows, createTask({ signal: controller.signal })).catch(() => undefined);
+    const result = saveRows(rows, createTask({ signal: controller.signal }));
 
+    await expect(result).rejects.toBeInstanceOf(TaskCancelledError);
     expect(await describeSchema(connection)).toEqual(initialSchema);
   });
 
