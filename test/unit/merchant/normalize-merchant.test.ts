@@ -186,6 +186,16 @@ describe("createMerchantNormalizer", () => {
     );
   });
 
+  it("derives visits whose references start with letters once", () => {
+    const getMerchant = createMerchantNormalizer();
+    expect(getMerchant("POS BOOKNOOK REF AB123456")).toBe(getMerchant("POS BOOKNOOK REF C7K2"));
+  });
+
+  it("keeps a word that starts a reference for the keywords", () => {
+    const { keywordText } = createMerchantNormalizer()("ZELKOVA LETTINGS REF RENT2026");
+    expect(keywordText).toBe("zelkova lettings ref rent");
+  });
+
   it("agrees with normalizeMerchant", () => {
     const getMerchant = createMerchantNormalizer();
     const word = fc.constantFrom("POS", "REF", "MCC", "Booknook", "O2", "5411", "0042", "12/03");
