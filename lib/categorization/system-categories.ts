@@ -19,6 +19,9 @@ export const SYSTEM_CATEGORIES = [
   { key: "uncategorised", color: "#8A8A96", icon: "circle-dashed" },
 ] as const;
 
+/** The same in every database, so that a partial index can name it. */
+export const UNCATEGORISED_ID = "e34bcbca-d1cb-4a82-8c86-855371a77cdc";
+
 export type CategoryKey = (typeof SYSTEM_CATEGORIES)[number]["key"];
 
 export const CATEGORY_SOURCES = ["rule", "learned", "default", "manual"] as const;

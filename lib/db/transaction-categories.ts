@@ -1,4 +1,4 @@
-import { and, gt, ne, not, or, type SQL, sql } from "drizzle-orm";
+import { and, eq, gt, ne, not, or, type SQL, sql } from "drizzle-orm";
 import { createRuleScope } from "@/lib/categorization/match-rule";
 import { listCategoryRules } from "./category-rules";
 import type { Session } from "./database";
@@ -86,8 +86,7 @@ export async function restoreCategoryAssignments(
   assignments: readonly CategoryAssignment[],
   assignedCategoryId: string,
 ): Promise<void> {
-  // The unary plus keeps SQLite on the primary key, instead of the category's index.
-  const isUnchanged = sql`+${transactions.categoryId} = ${assignedCategoryId}`;
+  const isUnchanged = eq(transactions.categoryId, assignedCategoryId);
   for (const { transactionIds, ...previousValues } of assignments) {
     await session
       .update(transactions)

@@ -37,12 +37,13 @@ function isInAccountUnindexed(accountId: string | undefined): SQL | undefined {
 export function matchesFilter(filter: TransactionFilter): SQL | undefined {
   const { accountId, categoryId, normalizedMerchant, recurringSeriesId } = filter;
   const { startDate, endDate, direction, searchText = "" } = filter;
-  const hasNarrowerIndex = Boolean(categoryId || normalizedMerchant || recurringSeriesId);
+  const hasNarrowerIndex = Boolean(normalizedMerchant || recurringSeriesId);
   return and(
     accountId && !hasNarrowerIndex
       ? eq(transactions.accountId, accountId)
       : isInAccountUnindexed(accountId),
-    categoryId ? eq(transactions.categoryId, categoryId) : undefined,
+    // The unary plus keeps SQLite off the index of uncategorised rows, which is not in date order.
+    categoryId ? sql`+${transactions.categoryId} = ${categoryId}` : undefined,
     normalizedMerchant ? eq(transactions.normalizedMerchant, normalizedMerchant) : undefined,
     recurringSeriesId ? eq(transactions.recurringSeriesId, recurringSeriesId) : undefined,
     startDate ? gte(transactions.date, startDate) : undefined,

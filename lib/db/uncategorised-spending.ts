@@ -3,9 +3,7 @@ import { divideOrZero } from "@/lib/analysis/divide-or-zero";
 import { loadAmountSql } from "./amount-sql";
 import type { Session } from "./database";
 import { type MerchantSpending, rankMerchants } from "./merchant-ranking";
-import { transactions } from "./schema/transactions";
-
-const IS_UNCATEGORISED = sql`${transactions.categoryId} = (select id from categories where key = 'uncategorised')`;
+import { IS_UNCATEGORISED, transactions } from "./schema/transactions";
 
 // A rule never changes a manual choice, so those transactions cannot be sorted by merchant.
 const IS_SORTABLE = sql`${transactions.categorySource} <> 'manual'`;

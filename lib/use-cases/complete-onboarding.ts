@@ -1,4 +1,4 @@
-import { SYSTEM_CATEGORIES } from "@/lib/categorization/system-categories";
+import { SYSTEM_CATEGORIES, UNCATEGORISED_ID } from "@/lib/categorization/system-categories";
 import { insertCategories } from "@/lib/db/categories";
 import { findSettings, insertSettings } from "@/lib/db/settings";
 import { NORMALIZER_VERSION } from "@/lib/merchant/normalizer-version";
@@ -22,7 +22,7 @@ export function completeOnboarding(
       session,
       SYSTEM_CATEGORIES.map((category) => ({
         ...category,
-        id: createId(),
+        id: category.key === "uncategorised" ? UNCATEGORISED_ID : createId(),
         name: categoryNames[category.key],
         isSystem: true,
       })),

@@ -1,10 +1,13 @@
 import { sql } from "drizzle-orm";
 import { index, integer, sqliteTable, text, uniqueIndex } from "drizzle-orm/sqlite-core";
-import { CATEGORY_SOURCES } from "@/lib/categorization/system-categories";
+import { CATEGORY_SOURCES, UNCATEGORISED_ID } from "@/lib/categorization/system-categories";
 import { accounts } from "./accounts";
 import { categories } from "./categories";
 import { importBatches } from "./imports";
 import { recurringSeries } from "./recurring";
+
+/** The id is a literal, because a partial index cannot have a bound parameter. */
+export const IS_UNCATEGORISED = sql.raw(`category_id = '${UNCATEGORISED_ID}'`);
 
 export const transactions = sqliteTable(
   "transactions",
@@ -45,13 +48,10 @@ export const transactions = sqliteTable(
       uniqueIndex("transactions_fingerprint").on(accountId, date, table.fingerprint),
       index("transactions_date").on(date, ...amount),
       index("transactions_merchant").on(normalizedMerchant, date, ...amount, accountId),
-      index("transactions_category").on(
-        categoryId,
-        date,
-        ...amount,
-        categorySource,
-        normalizedMerchant,
-      ),
+      // An index of every category would make a rule rewrite an entry for each row that it changes.
+      index("transactions_uncategorised")
+        .on(normalizedMerchant, date, ...amount, categorySource)
+        .where(IS_UNCATEGORISED),
       index("transactions_batch").on(table.batchId, date),
       index("transactions_currency").on(table.currency),
       index("transactions_series")

@@ -16,6 +16,7 @@ import { transferPairs } from "@/lib/db/schema/transfers";
 import { listSeriesSummaries } from "@/lib/db/series-summaries";
 import { getSettings } from "@/lib/db/settings";
 import { getTransactionTotals } from "@/lib/db/transaction-list";
+import { listUncategorisedMerchants } from "@/lib/db/uncategorised-spending";
 import { normalizeMerchant } from "@/lib/merchant/normalize-merchant";
 import { NORMALIZER_VERSION } from "@/lib/merchant/normalizer-version";
 import { buildSearchIndexText } from "@/lib/text/search-index";
@@ -27,11 +28,15 @@ import { STATEMENT_FILE } from "./populated-database";
 import { registerTemporaryDirectory } from "./temporary-directory";
 import { getWordListChecksum } from "./word-list-checksum";
 
+const UNCATEGORISED_ID_SQL = "(select id from categories where key = 'uncategorised')";
+
 const getDirectory = registerTemporaryDirectory();
 
-async function openReleasedDatabase() {
+/** `editSql` changes the rows in their old format, before the app opens them. */
+async function openReleasedDatabase(editSql = "") {
   const filePath = join(getDirectory(), "tallyglass.db");
-  new Sqlite(filePath).exec(readFileSync(join(__dirname, "fixtures/format-1.sql"), "utf8")).close();
+  const dumpSql = readFileSync(join(__dirname, "fixtures/format-1.sql"), "utf8");
+  new Sqlite(filePath).exec(dumpSql + editSql).close();
   const connection = openNodeConnection(filePath);
   const { value: context } = await startApp({
     openConnection: async () => connection,
@@ -112,6 +117,26 @@ describe("a format-1 database", () => {
       ["2026-12-16", "Groceries", "manual"],
     ]);
     expect([...categoryNames.values()]).toContain("Pets");
+  });
+
+  it("offers its uncategorised merchants for sorting", async () => {
+    const { read } = await openReleasedDatabase(
+      `update transactions set category_id = ${UNCATEGORISED_ID_SQL} where date = '2026-12-14'`,
+    );
+
+    expect(await read((session) => listUncategorisedMerchants(session, 10))).toMatchObject([
+      { merchantName: "Café Zelkova", paymentCount: 2 },
+    ]);
+  });
+
+  it("keeps a rule that chooses Uncategorised", async () => {
+    const { read, categoryNames } = await openReleasedDatabase(
+      `update category_rules set category_id = ${UNCATEGORISED_ID_SQL}`,
+    );
+
+    const [rule] = await read(listCategoryRules);
+
+    expect(categoryNames.get(rule.categoryId)).toBe("Uncategorised");
   });
 
   it("keeps the note, the exclusions and the transfer pair", async () => {
