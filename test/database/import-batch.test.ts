@@ -7,6 +7,7 @@ import { applyReviewChoices, listRelevantChoices } from "@/lib/import/review-cho
 import { createTask, TaskCancelledError } from "@/lib/tasks/task";
 import { prepareImport } from "@/lib/use-cases/prepare-import";
 import { saveImportBatch } from "@/lib/use-cases/save-import-batch";
+import { abortOnInsert } from "../support/abort-on-insert";
 import { createTestDatabase, type TestRow } from "../support/test-database";
 
 const COFFEE: TestRow = ["2026-12-03", "Coffee Corner 1234", -380];
@@ -233,7 +234,7 @@ describe("saveImportBatch", () => {
     const { prepareRows, saveRows, read, connection, listTransactions } = await createImporter();
     const { newRows } = await prepareRows([COFFEE, SALARY]);
 
-    const saving = saveRows(newRows, "csv", createTask({ signal: AbortSignal.abort() }));
+    const saving = saveRows(newRows, "csv", createTask({ signal: abortOnInsert(connection) }));
 
     await expect(saving).rejects.toBeInstanceOf(TaskCancelledError);
     expect(await read(listAccounts)).toEqual([]);

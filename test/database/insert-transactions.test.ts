@@ -3,6 +3,7 @@ import { reviewStatement } from "@/dev/import-statement";
 import { listTransactionPage } from "@/lib/db/transaction-list";
 import { createTask, TaskCancelledError } from "@/lib/tasks/task";
 import { saveImportBatch } from "@/lib/use-cases/save-import-batch";
+import { abortOnInsert } from "../support/abort-on-insert";
 import { createTestDatabase } from "../support/test-database";
 import { describeSchema } from "./safety/database-contents";
 import { createNumberedStatement } from "./safety/numbered-statement";
@@ -28,14 +29,8 @@ describe("an import that builds its indexes afterwards", () => {
 
   it("restores the indexes when it is cancelled", async () => {
     const { connection, rows, saveRows, initialSchema } = await prepareBulkLoad();
-    const controller = new AbortController();
-    const { execute } = connection;
-    connection.execute = (sql, parameters) => {
-      if (sql.includes("insert into transactions")) controller.abort();
-      return execute(sql, parameters);
-    };
 
-    const result = saveRows(rows, createTask({ signal: controller.signal }));
+    const result = saveRows(rows, createTask({ signal: abortOnInsert(connection) }));
 
     await expect(result).rejects.toBeInstanceOf(TaskCancelledError);
     expect(await describeSchema(connection)).toEqual(initialSchema);

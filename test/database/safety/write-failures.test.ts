@@ -46,7 +46,7 @@ async function prepareImportSave({ context }: Fixture, purchaseCount: number) {
 }
 
 const OPERATIONS: Record<string, PrepareOperation> = {
-  saveImportBatch: (fixture) => prepareImportSave(fixture, 10),
+  saveImportBatch: (fixture) => prepareImportSave(fixture, 1500),
   "saveImportBatch as a bulk load": (fixture) => prepareImportSave(fixture, 2500),
   async deleteTransaction({ context, findRow }) {
     return () => deleteTransaction(context, findRow("2026-11-05").id);
@@ -143,7 +143,7 @@ describe.each(Object.entries(OPERATIONS))("%s", (_, prepareOperation) => {
 
 it("covers an import that writes to every table that an import can change", async () => {
   const fixture = await createPopulatedDatabase();
-  const saveImport = await prepareImportSave(fixture, 2500);
+  const saveImport = await prepareImportSave(fixture, 1500);
   const initialTables = await readAllTables(fixture.connection);
 
   await saveImport();
@@ -164,7 +164,7 @@ it("covers an import that writes to every table that an import can change", asyn
 
 it("stores nothing of an import that fills the disk", async () => {
   const fixture = await createPopulatedDatabase();
-  const saveImport = await prepareImportSave(fixture, 2500);
+  const saveImport = await prepareImportSave(fixture, 1500);
   const initialTables = await readAllTables(fixture.connection);
   // SQLite raises a lower limit to the current size, and then reports growth as SQLITE_FULL.
   await fixture.connection.execute("pragma max_page_count = 1", []);
